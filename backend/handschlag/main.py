@@ -1,0 +1,63 @@
+"""The application factory. Each entry point passes its own integrations."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+import socketio
+from fastapi import FastAPI
+from limits.aio.storage import Storage
+from limits.aio.strategies import MovingWindowRateLimiter
+
+from handschlag.context import AppContext
+from handschlag.database import create_database_engine
+from handschlag.integrations.mail import Mailer
+from handschlag.realtime.server import create_socket_server, register_socket_handlers
+from handschlag.routes.body_limit import BodyLimitMiddleware
+from handschlag.routes.error_handlers import register_error_handlers
+from handschlag.routes.registry import ROUTERS
+from handschlag.schemas.base import ErrorResponse
+from handschlag.settings import Settings
+
+
+@asynccontextmanager
+async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    yield
+    await app.state.context.engine.dispose()
+
+
+def create_api() -> FastAPI:
+    """Create the routes without their resources, which is enough to describe the API."""
+    api = FastAPI(
+        title="Handschlag API",
+        version="1.0.0",
+        openapi_url=None,
+        lifespan=manage_lifespan,
+        generate_unique_id_function=lambda route: route.name,
+        responses={"default": {"model": ErrorResponse, "description": "Error"}},
+    )
+    api.add_middleware(BodyLimitMiddleware)
+    register_error_handlers(api)
+    for router in ROUTERS:
+        api.include_router(router)
+    return api
+
+
+def create_app(
+    settings: Settings,
+    *,
+    mailer: Mailer,
+    socket_manager: socketio.AsyncManager,
+    rate_limit_storage: Storage,
+) -> FastAPI:
+    context = AppContext(
+        settings=settings,
+        engine=create_database_engine(settings.database_url, settings.database_pool_size),
+        mailer=mailer,
+        socket_server=create_socket_server(socket_manager),
+        rate_limiter=MovingWindowRateLimiter(rate_limit_storage),
+    )
+    register_socket_handlers(context)
+    app = create_api()
+    app.state.context = context
+    app.mount("/socket.io", socketio.ASGIApp(context.socket_server))
+    return app

@@ -1,0 +1,17 @@
+"""The production entry point: `uvicorn handschlag.production:app`."""
+
+import socketio
+from limits.aio.storage import RedisStorage
+
+from handschlag.main import create_app
+from handschlag.settings import Settings
+from handschlag.tasks.mail import QueuedMailer
+
+settings = Settings()
+
+app = create_app(
+    settings,
+    mailer=QueuedMailer(),
+    socket_manager=socketio.AsyncRedisManager(settings.redis_url),
+    rate_limit_storage=RedisStorage(f"async+{settings.redis_url}", implementation="redispy"),
+)

@@ -1,0 +1,21 @@
+import socketio
+
+from handschlag.context import AppContext
+from handschlag.realtime.connections import register_connection_handlers
+
+MAX_MESSAGE_BYTES = 1024 * 1024
+
+
+def create_socket_server(manager: socketio.AsyncManager) -> socketio.AsyncServer:
+    # The handshake carries a token and no cookie, so the Origin header grants nothing.
+    return socketio.AsyncServer(
+        client_manager=manager,
+        async_mode="asgi",
+        transports=["websocket"],
+        cors_allowed_origins="*",
+        max_http_buffer_size=MAX_MESSAGE_BYTES,
+    )
+
+
+def register_socket_handlers(context: AppContext) -> None:
+    register_connection_handlers(context)

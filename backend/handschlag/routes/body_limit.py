@@ -1,0 +1,44 @@
+from starlette.datastructures import Headers
+from starlette.types import ASGIApp, Message, Receive, Scope, Send
+
+from handschlag.errors import PayloadTooLargeError
+from handschlag.lang.common import BODY_TOO_LARGE
+
+MEGABYTE = 1024 * 1024
+DEFAULT_LIMIT_MEGABYTES = 1
+UPLOAD_LIMIT_MEGABYTES = {"/attachments": 10, "/documents": 100}
+MULTIPART_OVERHEAD_BYTES = 16 * 1024
+
+
+class BodyLimitMiddleware:
+    """Refuses an oversized body before it is buffered.
+
+    Starlette's own middleware answers in plain text, without the limit or a translation.
+    """
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] != "http":
+            await self.app(scope, receive, send)
+            return
+
+        megabytes = UPLOAD_LIMIT_MEGABYTES.get(scope["path"], DEFAULT_LIMIT_MEGABYTES)
+        overhead_bytes = MULTIPART_OVERHEAD_BYTES if scope["path"] in UPLOAD_LIMIT_MEGABYTES else 0
+        declared_bytes = int(Headers(scope=scope).get("content-length", 0))
+        received_bytes = 0
+
+        def check_size(byte_count: int) -> None:
+            if byte_count > megabytes * MEGABYTE + overhead_bytes:
+                raise PayloadTooLargeError(BODY_TOO_LARGE.format(megabytes=megabytes))
+
+        async def receive_within_limit() -> Message:
+            nonlocal received_bytes
+            check_size(declared_bytes)
+            message = await receive()
+            received_bytes += len(message.get("body", b""))
+            check_size(received_bytes)
+            return message
+
+        await self.app(scope, receive_within_limit, send)

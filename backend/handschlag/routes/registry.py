@@ -1,0 +1,33 @@
+from handschlag.routes import (
+    account,
+    appointments,
+    articles,
+    attachments,
+    auth,
+    billing,
+    checks,
+    contracts,
+    documents,
+    health,
+    passkeys,
+    service_entries,
+    transfers,
+    vehicles,
+)
+
+ROUTERS = [
+    account.router,
+    appointments.router,
+    articles.router,
+    attachments.router,
+    auth.router,
+    billing.router,
+    checks.router,
+    contracts.router,
+    documents.router,
+    health.router,
+    passkeys.router,
+    service_entries.router,
+    transfers.router,
+    vehicles.router,
+]

@@ -1,0 +1,166 @@
+import asyncio
+import secrets
+import socket
+from concurrent.futures import ThreadPoolExecutor
+from contextlib import ExitStack, contextmanager
+from dataclasses import dataclass
+from datetime import timedelta
+from uuid import UUID, uuid4
+
+import httpx
+import pytest
+import socketio
+import uvicorn
+from alembic import command
+from hypothesis import settings as hypothesis_settings
+from limits.aio.storage import MemoryStorage
+from sqlalchemy import event
+
+from handschlag.clock import get_current_time
+from handschlag.database import open_transaction
+from handschlag.main import create_app
+from handschlag.models.base import Base
+from handschlag.services.auth_sessions import create_auth_session
+from handschlag.services.users import get_or_create_user
+from handschlag.settings import Settings
+from tests.databases import create_temporary_database, get_alembic_config
+
+hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
+hypothesis_settings.load_profile("seeded")
+
+PREMIUM_OFFSET_BY_TIER = {"premium": timedelta(days=30), "lapsed": timedelta(days=-1)}
+
+
+class RecordingMailer:
+    def __init__(self):
+        self.mails = []
+
+    async def send_mail(self, mail):
+        self.mails.append(mail)
+
+
+@dataclass
+class Account:
+    user_id: UUID
+    email: str
+    token: str
+    client: httpx.AsyncClient
+
+
+def create_client(app, headers=None):
+    return httpx.AsyncClient(
+        transport=httpx.ASGITransport(app), base_url="http://test", headers=headers
+    )
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    # asyncio.run would replace the main thread's event loop, so these calls use another thread.
+    with ThreadPoolExecutor(1) as executor:
+        stack = ExitStack()
+        url = executor.submit(stack.enter_context, create_temporary_database()).result()
+        try:
+            executor.submit(command.upgrade, get_alembic_config(url), "head").result()
+            yield url
+        finally:
+            executor.submit(stack.close).result()
+
+
+@pytest.fixture
+def settings(database_url, tmp_path):
+    return Settings(
+        _env_file=None,
+        database_url=database_url,
+        jwt_secret=secrets.token_hex(32),
+        storage_directory=tmp_path / "storage",
+    )
+
+
+@pytest.fixture
+def mailer():
+    return RecordingMailer()
+
+
+@pytest.fixture
+async def app(settings, mailer):
+    app = create_app(
+        settings,
+        mailer=mailer,
+        socket_manager=socketio.AsyncManager(),
+        rate_limit_storage=MemoryStorage(),
+    )
+    yield app
+    engine = app.state.context.engine
+    async with engine.begin() as connection:
+        for table in reversed(Base.metadata.sorted_tables):
+            await connection.execute(table.delete())
+    await engine.dispose()
+
+
+@pytest.fixture
+def context(app):
+    return app.state.context
+
+
+@pytest.fixture
+def guest_client(app):
+    return create_client(app)
+
+
+@pytest.fixture
+def create_account(app, context):
+    async def create(tier="free"):
+        """`tier` is "free", "premium" or "lapsed"."""
+        async with open_transaction(context.engine) as session:
+            user = await get_or_create_user(session, f"{uuid4().hex}@example.org", "en")
+            if tier != "free":
+                user.premium_expires_at = get_current_time() + PREMIUM_OFFSET_BY_TIER[tier]
+            token = (await create_auth_session(context, session, user)).token
+        client = create_client(app, {"Authorization": f"Bearer {token}"})
+        return Account(user.id, user.email, token, client)
+
+    return create
+
+
+@pytest.fixture
+def record_statements(context):
+    """`with record_statements() as statements:` collects the SQL that the block executes."""
+
+    @contextmanager
+    def record():
+        statements = []
+
+        def append_statement(_connection, _cursor, statement, *_arguments):
+            statements.append(statement)
+
+        event.listen(context.engine.sync_engine, "before_cursor_execute", append_statement)
+        yield statements
+        event.remove(context.engine.sync_engine, "before_cursor_execute", append_statement)
+
+    return record
+
+
+@pytest.fixture
+async def server_url(app):
+    """Serves `app` on a loopback port, for clients that need a real socket."""
+    listener = socket.create_server(("127.0.0.1", 0))
+    server = uvicorn.Server(uvicorn.Config(app, log_level="warning", lifespan="off"))
+    serve_task = asyncio.create_task(server.serve([listener]))
+    yield f"http://127.0.0.1:{listener.getsockname()[1]}"
+    server.should_exit = True
+    await serve_task
+
+
+@pytest.fixture
+async def connect_socket(server_url):
+    clients = []
+
+    async def connect(token):
+        client = socketio.AsyncClient(reconnection=False)
+        clients.append(client)
+        await client.connect(server_url, auth={"token": token}, transports=["websocket"])
+        return client
+
+    yield connect
+    for client in clients:
+        await client.disconnect()
