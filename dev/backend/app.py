@@ -3,7 +3,7 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from limits.aio.storage import MemoryStorage
 
-from dev.backend import account_routes, contract_routes
+from dev.backend import account_routes, billing_routes, contract_routes, print_routes
 from dev.backend.mailer import ConsoleMailer
 from dev.backend.settings import DevSettings
 from handschlag.main import create_app
@@ -19,7 +19,9 @@ def create_dev_app(settings: DevSettings) -> FastAPI:
     )
     app.state.mailer = mailer
     app.include_router(account_routes.router)
+    app.include_router(billing_routes.router)
     app.include_router(contract_routes.router)
+    app.include_router(print_routes.router)
     # The browser preview is served from another local port.
     app.add_middleware(
         CORSMiddleware,

@@ -15,6 +15,9 @@ class QueuedMailer:
     """Hands each mail to the Celery worker."""
 
     async def send_mail(self, mail: Mail) -> None:
-        task = deliver_mail.s(mail.recipient, mail.subject, mail.body)
-        # argsrepr keeps the sign-in code out of the worker's log.
-        await asyncio.to_thread(task.set(argsrepr="(redacted)").apply_async)
+        await asyncio.to_thread(  # type: ignore[call-arg]  # celery-types lacks argsrepr
+            deliver_mail.apply_async,
+            (mail.recipient, mail.subject, mail.body),
+            # Keeps the sign-in code out of the worker's log.
+            argsrepr="(redacted)",
+        )

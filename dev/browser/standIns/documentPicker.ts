@@ -1,0 +1,3 @@
+import type { DocumentPicker } from '@/device/documentPicker'
+
+export const documentPickerStandIn: DocumentPicker = {}

@@ -1,0 +1,3 @@
+import type { ImageCompressor } from '@/device/imageCompressor'
+
+export const imageCompressorStandIn: ImageCompressor = {}

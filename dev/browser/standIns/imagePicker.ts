@@ -1,0 +1,3 @@
+import type { ImagePicker } from '@/device/imagePicker'
+
+export const imagePickerStandIn: ImagePicker = {}

@@ -1,0 +1,3 @@
+import type { Passkeys } from '@/device/passkeys'
+
+export const passkeysStandIn: Passkeys = {}

@@ -1,0 +1,3 @@
+import type { PdfPrinter } from '@/device/pdfPrinter'
+
+export const pdfPrinterStandIn: PdfPrinter = {}

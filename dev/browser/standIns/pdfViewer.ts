@@ -1,0 +1,3 @@
+import type { PdfViewer } from '@/device/pdfViewer'
+
+export const pdfViewerStandIn: PdfViewer = {}

@@ -1,0 +1,3 @@
+import type { QrScanner } from '@/device/qrScanner'
+
+export const qrScannerStandIn: QrScanner = {}

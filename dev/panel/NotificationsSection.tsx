@@ -1,0 +1,3 @@
+const NotificationsSection = () => null
+
+export default NotificationsSection

@@ -1,0 +1,3 @@
+import type { BillingService } from '@/device/billing'
+
+export const billingStandIn: BillingService = {}

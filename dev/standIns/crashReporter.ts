@@ -1,0 +1,3 @@
+import type { CrashReporter } from '@/device/crashReporter'
+
+export const crashReporterStandIn: CrashReporter = {}

@@ -1,0 +1,40 @@
+import '@shopify/flash-list/jestSetup'
+
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { cleanup, configure } from '@testing-library/react-native'
+
+import { createFakeDevice } from '@/__tests__/support/fakeDevice'
+import { setDevice } from '@/device/registry'
+import { useDialog } from '@/stores/dialog'
+import { endSession } from '@/stores/session'
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+)
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+)
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+)
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+)
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'))
+jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }))
+jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }))
+
+configure({ asyncUtilTimeout: 10_000 })
+
+beforeEach(() => {
+  setDevice(createFakeDevice())
+})
+
+afterEach(async () => {
+  await cleanup()
+  await endSession('signOut')
+  await AsyncStorage.clear()
+  useDialog.setState({ openDialog: null })
+  jest.useRealTimers()
+})

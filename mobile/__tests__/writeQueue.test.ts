@@ -1,0 +1,121 @@
+import { waitFor } from '@testing-library/react-native'
+
+import { signIn } from '@/__tests__/support/session'
+import { ApiError, createNetworkError } from '@/services/ApiError'
+import { endSession } from '@/stores/session'
+import { defineWriteType, flushQueue, useQueuedWrites } from '@/stores/writeQueue'
+
+const send = jest.fn()
+const writeType = defineWriteType({ type: 'test', send, describe: String })
+const refusal = new ApiError(422, { errorCode: 'invalid', message: 'Not valid.' })
+
+const enqueue = (payload, overrides = {}, superseded = []) =>
+  writeType.enqueue(
+    { partitionKey: 'partition', recordId: payload, payload, ...overrides },
+    superseded,
+  )
+const listSentPayloads = () => send.mock.calls.map(([payload]) => payload)
+const listQueuedPayloads = () => useQueuedWrites.getState().map(({ payload }) => payload)
+const waitForQueue = (payloads) => waitFor(() => expect(listQueuedPayloads()).toEqual(payloads))
+
+const blockNextSend = () => {
+  const { promise, resolve } = Promise.withResolvers()
+  send.mockReturnValueOnce(promise)
+  return resolve
+}
+
+beforeEach(async () => {
+  send.mockReset()
+  await signIn()
+})
+
+test('a partition keeps its order across a failure', async () => {
+  send.mockRejectedValueOnce(createNetworkError())
+  await enqueue('first')
+  await enqueue('second')
+
+  flushQueue()
+
+  await waitForQueue([])
+  expect(listSentPayloads()).toEqual(['first', 'first', 'second'])
+})
+
+test('a slow write does not delay another partition', async () => {
+  const finishUpload = blockNextSend()
+  await enqueue('upload')
+
+  await enqueue('keystroke', { partitionKey: 'other' })
+
+  await waitForQueue(['upload'])
+  finishUpload()
+})
+
+test('a later write supersedes a queued one, but not the one in flight', async () => {
+  const finishFirst = blockNextSend()
+  await enqueue('J')
+  await enqueue('Jo', {}, useQueuedWrites.getState())
+
+  await enqueue('Jon', {}, useQueuedWrites.getState())
+
+  expect(listQueuedPayloads()).toEqual(['J', 'Jon'])
+  finishFirst()
+})
+
+test.each([429, 500, 503])('status %i is retried after a backoff', async (status) => {
+  send.mockRejectedValueOnce(new ApiError(status, { errorCode: 'busy', message: 'Busy.' }))
+
+  await enqueue('write')
+
+  await waitForQueue([])
+  expect(send).toHaveBeenCalledTimes(2)
+})
+
+test("a refused write stays queued with the server's message", async () => {
+  send.mockRejectedValueOnce(refusal)
+
+  await enqueue('write')
+
+  await waitFor(() => expect(useQueuedWrites.getState()[0].refusal?.message).toBe('Not valid.'))
+})
+
+test('a refused create holds back only its dependants', async () => {
+  send.mockRejectedValueOnce(refusal)
+  await enqueue('vehicle', { createsRecord: true })
+
+  await enqueue('appointment', { dependencyIds: ['vehicle'] })
+  await enqueue('unrelated')
+
+  await waitForQueue(['vehicle', 'appointment'])
+  expect(listSentPayloads()).toEqual(['vehicle', 'unrelated'])
+})
+
+describe('with a pending write', () => {
+  beforeEach(async () => {
+    send.mockRejectedValue(createNetworkError())
+    await enqueue('write')
+  })
+
+  test('an expiry keeps it for the same user', async () => {
+    await endSession('expiry')
+
+    await signIn()
+
+    expect(listQueuedPayloads()).toEqual(['write'])
+  })
+
+  test('an expiry hides it from another user', async () => {
+    await endSession('expiry')
+
+    await signIn({ id: 'user-2' })
+
+    expect(listQueuedPayloads()).toEqual([])
+  })
+
+  test('sign-out deletes it', async () => {
+    await endSession('signOut')
+
+    await signIn()
+
+    expect(listQueuedPayloads()).toEqual([])
+  })
+})

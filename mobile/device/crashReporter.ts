@@ -1,0 +1,3 @@
+export type CrashReporter = object
+
+export const nativeCrashReporter: CrashReporter = {}

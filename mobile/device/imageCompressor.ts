@@ -1,0 +1,3 @@
+export type ImageCompressor = object
+
+export const nativeImageCompressor: ImageCompressor = {}

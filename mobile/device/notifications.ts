@@ -1,0 +1,3 @@
+export type Notifications = object
+
+export const nativeNotifications: Notifications = {}

@@ -1,0 +1,3 @@
+export type Passkeys = object
+
+export const nativePasskeys: Passkeys = {}

@@ -1,0 +1,3 @@
+export type PdfPrinter = object
+
+export const nativePdfPrinter: PdfPrinter = {}

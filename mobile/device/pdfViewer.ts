@@ -1,0 +1,3 @@
+export type PdfViewer = object
+
+export const nativePdfViewer: PdfViewer = {}

@@ -1,0 +1,3 @@
+export type QrScanner = object
+
+export const nativeQrScanner: QrScanner = {}

@@ -1,0 +1,3 @@
+export type Sharing = object
+
+export const nativeSharing: Sharing = {}

@@ -1,0 +1,3 @@
+import type de from '@/lang/de/checks'
+
+export default {} satisfies typeof de

@@ -1,0 +1,3 @@
+import type de from '@/lang/de/contract'
+
+export default {} satisfies typeof de

@@ -1,0 +1,3 @@
+import type de from '@/lang/de/garage'
+
+export default {} satisfies typeof de

@@ -1,0 +1,3 @@
+import type de from '@/lang/de/guide'
+
+export default {} satisfies typeof de

@@ -1,0 +1,3 @@
+import type de from '@/lang/de/serviceBook'
+
+export default {} satisfies typeof de

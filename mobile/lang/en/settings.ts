@@ -1,0 +1,3 @@
+import type de from '@/lang/de/settings'
+
+export default {} satisfies typeof de

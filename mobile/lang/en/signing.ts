@@ -1,0 +1,3 @@
+import type de from '@/lang/de/signing'
+
+export default {} satisfies typeof de

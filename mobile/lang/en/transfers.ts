@@ -1,0 +1,3 @@
+import type de from '@/lang/de/transfers'
+
+export default {} satisfies typeof de

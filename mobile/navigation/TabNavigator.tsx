@@ -1,0 +1,114 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
+import { useState } from 'react'
+import type { ComponentType } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useWindowDimensions } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import Icon from '@/components/Icon'
+import type { IconName } from '@/components/Icon'
+import Screen from '@/components/Screen'
+import SignInPrompt from '@/components/SignInPrompt'
+import { fonts } from '@/config/theme'
+import { useColors } from '@/hooks/useTheme'
+import SignedInEffects from '@/navigation/SignedInEffects'
+import type { TabParamList } from '@/navigation/types'
+import CalendarScreen from '@/screens/calendar/CalendarScreen'
+import DocumentsScreen from '@/screens/documents/DocumentsScreen'
+import GarageScreen from '@/screens/garage/GarageScreen'
+import GuideScreen from '@/screens/guide/GuideScreen'
+import ToolsScreen from '@/screens/tools/ToolsScreen'
+import { useIsSignedIn } from '@/stores/session'
+
+const TAB_BAR_HEIGHT = 58
+const NARROW_SCREEN_WIDTH = 360
+
+interface TabDefinition {
+  name: keyof TabParamList
+  Content: ComponentType
+  icon: IconName
+  activeIcon: IconName
+}
+
+const TABS: TabDefinition[] = [
+  { name: 'Garage', Content: GarageScreen, icon: 'garage-variant', activeIcon: 'garage-variant' },
+  {
+    name: 'Calendar',
+    Content: CalendarScreen,
+    icon: 'calendar-month-outline',
+    activeIcon: 'calendar-month',
+  },
+  { name: 'Tools', Content: ToolsScreen, icon: 'file-sign', activeIcon: 'file-sign' },
+  { name: 'Documents', Content: DocumentsScreen, icon: 'folder-outline', activeIcon: 'folder' },
+  {
+    name: 'Guide',
+    Content: GuideScreen,
+    icon: 'book-open-page-variant-outline',
+    activeIcon: 'book-open-page-variant',
+  },
+]
+
+const Tab = createBottomTabNavigator<TabParamList>()
+
+const TabNavigator = () => {
+  const { t } = useTranslation()
+  const colors = useColors()
+  const insets = useSafeAreaInsets()
+  const { width } = useWindowDimensions()
+  const isSignedIn = useIsSignedIn()
+  const [initialRouteName] = useState<keyof TabParamList>(isSignedIn ? 'Garage' : 'Guide')
+
+  return (
+    <>
+      <Tab.Navigator
+        initialRouteName={initialRouteName}
+        backBehavior="initialRoute"
+        screenOptions={{
+          headerShown: false,
+          tabBarActiveTintColor: colors.accent,
+          tabBarInactiveTintColor: colors.textSecondary,
+          tabBarAllowFontScaling: false,
+          tabBarLabelPosition: 'below-icon',
+          tabBarLabelStyle: {
+            fontFamily: fonts.medium,
+            fontWeight: 'normal',
+            fontSize: width < NARROW_SCREEN_WIDTH ? 10 : 12,
+            lineHeight: 16,
+            marginHorizontal: -4,
+          },
+          tabBarStyle: {
+            height: TAB_BAR_HEIGHT + insets.bottom,
+            backgroundColor: colors.surface,
+            borderColor: colors.border,
+          },
+        }}
+      >
+        {TABS.map(({ name, Content, icon, activeIcon }) => (
+          <Tab.Screen
+            key={name}
+            name={name}
+            options={{
+              title: t(`common.tabs.${name}`),
+              tabBarIcon: ({ focused, color }) => (
+                <Icon name={focused ? activeIcon : icon} size={24} color={color} />
+              ),
+            }}
+          >
+            {() =>
+              isSignedIn || name === 'Guide' ? (
+                <Content />
+              ) : (
+                <Screen isTab title={t(`common.tabs.${name}`)}>
+                  <SignInPrompt icon={icon} message={t(`auth.guestMessages.${name}`)} />
+                </Screen>
+              )
+            }
+          </Tab.Screen>
+        ))}
+      </Tab.Navigator>
+      {isSignedIn && <SignedInEffects />}
+    </>
+  )
+}
+
+export default TabNavigator

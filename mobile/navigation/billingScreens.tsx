@@ -1,0 +1,3 @@
+export type BillingParamList = Record<never, never>
+
+export const billingScreens = <></>

@@ -1,0 +1,3 @@
+export type CheckParamList = Record<never, never>
+
+export const checkScreens = <></>

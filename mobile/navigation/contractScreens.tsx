@@ -1,0 +1,3 @@
+export type ContractParamList = Record<never, never>
+
+export const contractScreens = <></>

@@ -1,0 +1,3 @@
+export type DocumentParamList = Record<never, never>
+
+export const documentScreens = <></>

@@ -1,0 +1,3 @@
+export type GarageParamList = Record<never, never>
+
+export const garageScreens = <></>

@@ -1,0 +1,3 @@
+export type ServiceBookParamList = Record<never, never>
+
+export const serviceBookScreens = <></>

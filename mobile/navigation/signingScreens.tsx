@@ -1,0 +1,3 @@
+export type SigningParamList = Record<never, never>
+
+export const signingScreens = <></>

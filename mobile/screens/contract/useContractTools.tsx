@@ -1,0 +1,10 @@
+import type { ToolSource } from '@/screens/tools/toolSource'
+
+const refresh = async (): Promise<void> => {}
+
+export const useContractTools = (): ToolSource => ({
+  actions: [],
+  items: [],
+  hasLoaded: true,
+  refresh,
+})

@@ -1,0 +1,32 @@
+import NetInfo from '@react-native-community/netinfo'
+import { AppState } from 'react-native'
+import { create } from 'zustand'
+
+export const useIsOnline = create<boolean>(() => true)
+
+/** Returns the function that stops monitoring. */
+export const monitorConnectivity = (apiUrl: string): (() => void) => {
+  // By default NetInfo probes a Google address.
+  NetInfo.configure({
+    reachabilityUrl: `${apiUrl}/health`,
+    reachabilityMethod: 'GET',
+    reachabilityTest: async (response) => response.status === 200,
+    useNativeReachability: false,
+  })
+  return NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
+    // Reachability is null during a probe, which says nothing yet.
+    if (isConnected === false || isInternetReachable !== null) {
+      useIsOnline.setState(isConnected !== false && isInternetReachable !== false, true)
+    }
+  })
+}
+
+/** Calls `listener` when the app regains its connection or the foreground. */
+export const subscribeToResume = (listener: () => void): (() => void) => {
+  const unsubscribeOnline = useIsOnline.subscribe((isOnline) => isOnline && listener())
+  const subscription = AppState.addEventListener('change', (s) => s === 'active' && listener())
+  return () => {
+    unsubscribeOnline()
+    subscription.remove()
+  }
+}

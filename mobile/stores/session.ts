@@ -1,0 +1,95 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { create } from 'zustand'
+
+import { getDevice } from '@/device/registry'
+import { fetchAccount } from '@/services/accountService'
+import type { Schemas, User } from '@/services/apiTypes'
+import { revokeSession } from '@/services/authService'
+import { clearUserStores, loadUserStores } from '@/stores/userStore'
+import { flushQueue } from '@/stores/writeQueue'
+
+const TOKEN_KEY = 'sessionToken'
+const USER_KEY = 'session/user'
+const GUEST_KEY = 'session/guest'
+
+export type SessionEndReason = 'signOut' | 'expiry'
+type SessionEndListener = (reason: SessionEndReason, userId: string) => Promise<void> | void
+
+interface SessionState {
+  status: 'signedOut' | 'guest' | 'signedIn'
+  user: User | null
+  token: string | null
+  hasExpired: boolean
+}
+
+const SIGNED_OUT: SessionState = { status: 'signedOut', user: null, token: null, hasExpired: false }
+const sessionEndListeners: SessionEndListener[] = []
+
+export const useSession = create<SessionState>(() => SIGNED_OUT)
+
+export const useIsSignedIn = (): boolean => useSession(({ status }) => status === 'signedIn')
+
+export const useIsPremium = (): boolean => useSession(({ user }) => user?.isPremium ?? false)
+
+/** For state outside the user stores, such as reminders, files and the socket. */
+export const addSessionEndListener = (listener: SessionEndListener): void => {
+  sessionEndListeners.push(listener)
+}
+
+const activateSession = async (token: string, user: User): Promise<void> => {
+  await loadUserStores(user.id)
+  useSession.setState({ status: 'signedIn', user, token, hasExpired: false })
+  flushQueue()
+}
+
+export const restoreSession = async (): Promise<void> => {
+  // The iOS keychain outlives a reinstall, so a token counts only together with its stored user.
+  const userJson = await AsyncStorage.getItem(USER_KEY)
+  const token = userJson && (await getDevice().secureStorage.getItem(TOKEN_KEY))
+  if (userJson && token) {
+    await activateSession(token, JSON.parse(userJson) as User)
+  } else {
+    const isGuest = (await AsyncStorage.getItem(GUEST_KEY)) !== null
+    useSession.setState({ ...SIGNED_OUT, status: isGuest ? 'guest' : 'signedOut' })
+  }
+}
+
+export const startSession = async ({ token, user }: Schemas['SignInResponse']): Promise<void> => {
+  await getDevice().secureStorage.setItem(TOKEN_KEY, token)
+  await AsyncStorage.setItem(USER_KEY, JSON.stringify(user))
+  await activateSession(token, user)
+}
+
+export const continueAsGuest = async (): Promise<void> => {
+  useSession.setState({ ...SIGNED_OUT, status: 'guest' })
+  await AsyncStorage.setItem(GUEST_KEY, 'true')
+}
+
+export const storeUser = async (user: User): Promise<void> => {
+  useSession.setState({ user })
+  await AsyncStorage.setItem(USER_KEY, JSON.stringify(user))
+}
+
+export const refreshUser = async (): Promise<void> => storeUser(await fetchAccount())
+
+/** Clears the user's data from the phone. An expiry keeps the pending writes. */
+export const endSession = async (reason: SessionEndReason): Promise<void> => {
+  const { user } = useSession.getState()
+  if (!user) {
+    return
+  }
+  useSession.setState({ ...SIGNED_OUT, hasExpired: reason === 'expiry' })
+  await Promise.all([
+    clearUserStores(user.id, reason === 'expiry'),
+    AsyncStorage.multiRemove([USER_KEY, GUEST_KEY]),
+    getDevice().secureStorage.removeItem(TOKEN_KEY),
+    ...sessionEndListeners.map((listener) => listener(reason, user.id)),
+  ])
+  flushQueue()
+}
+
+export const signOut = async (): Promise<void> => {
+  // Sign-out works offline too; the token is then deleted from the phone but not revoked.
+  await revokeSession().catch(() => {})
+  await endSession('signOut')
+}
