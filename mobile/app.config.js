@@ -1,12 +1,85 @@
+const path = require('node:path')
+
+const permissionTexts = require('./lang/native.json')
+const { version } = require('./package.json')
+
+const APP_ID = process.env.APP_ID ?? 'de.handschlag.app'
+const BRAND_COLOR = '#c2410c'
+const DARK_BRAND_COLOR = '#7c2d12'
+
+// Absolute, because dev/phone reuses this configuration from another directory.
+const resolvePath = (relativePath) => path.join(__dirname, relativePath)
+
 /** @type {import('expo/config').ExpoConfig} */
 module.exports = {
   name: 'Handschlag',
   slug: 'handschlag',
   scheme: 'handschlag',
-  version: require('./package.json').version,
+  version,
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: 'de.handschlag.app' },
-  android: { package: 'de.handschlag.app' },
+  icon: resolvePath('assets/icon.png'),
+  locales: { de: { ios: permissionTexts.de }, en: { ios: permissionTexts.en } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    associatedDomains: process.env.PASSKEY_RP_ID
+      ? [`webcredentials:${process.env.PASSKEY_RP_ID}`]
+      : undefined,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APP_ID,
+    // Cached contracts hold another person's address, so they stay out of cloud backups.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: resolvePath('assets/adaptive-icon.png'),
+      monochromeImage: resolvePath('assets/adaptive-icon.png'),
+      backgroundColor: BRAND_COLOR,
+    },
+    // Libraries declare these for features that the app does not use.
+    blockedPermissions: [
+      'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  plugins: [
+    [
+      'expo-camera',
+      {
+        cameraPermission: permissionTexts.en.NSCameraUsageDescription,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: permissionTexts.en.NSCameraUsageDescription,
+        photosPermission: permissionTexts.en.NSPhotoLibraryUsageDescription,
+        microphonePermission: false,
+      },
+    ],
+    ['expo-localization', { supportedLocales: ['de', 'en'] }],
+    [
+      'expo-notifications',
+      {
+        icon: resolvePath('assets/notification-icon.png'),
+        color: BRAND_COLOR,
+        enableRemoteNotifications: false,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: resolvePath('assets/logo.png'),
+        imageWidth: 140,
+        backgroundColor: BRAND_COLOR,
+        dark: { backgroundColor: DARK_BRAND_COLOR },
+      },
+    ],
+    [resolvePath('plugins/withAsyncStorageSize.js'), { megabytes: 200 }],
+  ],
 }

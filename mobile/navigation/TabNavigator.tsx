@@ -2,9 +2,10 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import { useState } from 'react'
 import type { ComponentType } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useWindowDimensions } from 'react-native'
+import { StyleSheet, useWindowDimensions } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import AppText from '@/components/AppText'
 import Icon from '@/components/Icon'
 import type { IconName } from '@/components/Icon'
 import Screen from '@/components/Screen'
@@ -67,15 +68,17 @@ const TabNavigator = () => {
           headerShown: false,
           tabBarActiveTintColor: colors.accent,
           tabBarInactiveTintColor: colors.textSecondary,
-          tabBarAllowFontScaling: false,
           tabBarLabelPosition: 'below-icon',
-          tabBarLabelStyle: {
-            fontFamily: fonts.medium,
-            fontWeight: 'normal',
-            fontSize: width < NARROW_SCREEN_WIDTH ? 10 : 12,
-            lineHeight: 16,
-            marginHorizontal: -4,
-          },
+          tabBarLabel: ({ color, children }) => (
+            <AppText
+              variant="pill"
+              numberOfLines={1}
+              allowFontScaling={false}
+              style={[styles.label, width < NARROW_SCREEN_WIDTH && styles.narrowLabel, { color }]}
+            >
+              {children}
+            </AppText>
+          ),
           tabBarStyle: {
             height: TAB_BAR_HEIGHT + insets.bottom,
             backgroundColor: colors.surface,
@@ -110,5 +113,11 @@ const TabNavigator = () => {
     </>
   )
 }
+
+const styles = StyleSheet.create({
+  // Extends into the tab's padding, which "Dokumente" needs.
+  label: { maxWidth: '120%', marginHorizontal: -5, fontFamily: fonts.medium },
+  narrowLabel: { fontSize: 10.5 },
+})
 
 export default TabNavigator

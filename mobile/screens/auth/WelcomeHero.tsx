@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { Image, View } from 'react-native'
 
+import LOGO from '@/assets/logo.png'
 import AppText from '@/components/AppText'
-import Icon from '@/components/Icon'
 import { contentColumn } from '@/config/theme'
 import { createThemedStyles, useColors } from '@/hooks/useTheme'
 
@@ -15,7 +15,13 @@ const WelcomeHero = () => {
     <View style={styles.hero}>
       <View style={styles.content}>
         <View style={styles.logo}>
-          <Icon name="handshake-outline" size={38} color={colors.header} />
+          <Image
+            aria-hidden
+            alt=""
+            source={LOGO}
+            tintColor={colors.header}
+            style={styles.logoImage}
+          />
         </View>
         <AppText role="heading" variant="display" maxFontSizeMultiplier={1.3} style={styles.text}>
           {t('common.appName')}
@@ -38,6 +44,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     backgroundColor: colors.onHeader,
   },
+  logoImage: { width: 50, height: 50 },
   text: { color: colors.onHeader },
   tagline: { fontSize: 17, lineHeight: 25 },
 }))
