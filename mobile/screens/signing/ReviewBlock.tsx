@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import AppText from '@/components/AppText'
+import { layout } from '@/config/theme'
+import { createThemedStyles } from '@/hooks/useTheme'
+import type { Schemas } from '@/services/apiTypes'
+import { joinDetails } from '@/utils/format'
+
+interface ReviewBlockProps {
+  block: Schemas['ContentBlock']
+  /** Undefined if the block is unchanged since the last review, null if it is new. */
+  previousText?: string | null
+  summary?: string
+}
+
+const ReviewBlock = ({ block, previousText, summary }: ReviewBlockProps) => {
+  const { t } = useTranslation()
+  const styles = useStyles()
+  const isChanged = previousText !== undefined
+
+  return (
+    <View style={[styles.block, isChanged && styles.changed]}>
+      {block.label ? (
+        <AppText variant="caption" isSecondary accessibilityLanguage="de">
+          {block.label}
+        </AppText>
+      ) : null}
+      {block.text ? (
+        <AppText variant={block.kind === 'row' ? 'bodyStrong' : 'body'} accessibilityLanguage="de">
+          {block.text}
+        </AppText>
+      ) : (
+        <AppText isSecondary>{t('signing.review.blank')}</AppText>
+      )}
+      {isChanged && (
+        <AppText variant="captionStrong" tone="notice">
+          {joinDetails(
+            t('signing.review.changed'),
+            previousText && t('signing.review.previousText', { text: previousText }),
+          )}
+        </AppText>
+      )}
+      {summary ? (
+        <View style={styles.summary}>
+          <AppText variant="pill" tone="buyer">
+            {t('signing.review.summary')}
+          </AppText>
+          <AppText variant="caption">{summary}</AppText>
+        </View>
+      ) : null}
+    </View>
+  )
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  block: { gap: 2 },
+  changed: {
+    marginHorizontal: -8,
+    padding: 8,
+    borderRadius: layout.radius,
+    backgroundColor: colors.tones.notice.fill,
+  },
+  summary: {
+    gap: 2,
+    marginTop: 6,
+    padding: 10,
+    borderRadius: layout.radius,
+    backgroundColor: colors.tones.buyer.fill,
+  },
+}))
+
+export default ReviewBlock
