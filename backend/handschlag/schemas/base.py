@@ -1,4 +1,4 @@
-from typing import Annotated, Generic, TypeVar
+from typing import Annotated, Any, Generic, TypeVar
 
 from pydantic import BaseModel, ConfigDict, StringConstraints
 from pydantic.alias_generators import to_camel
@@ -15,6 +15,20 @@ SingleLineText = Annotated[
 MultiLineText = Annotated[
     str, StringConstraints(max_length=MAX_MULTI_LINE_LENGTH, pattern=NO_NUL_PATTERN)
 ]
+
+RequiredText = Annotated[
+    str,
+    StringConstraints(
+        strip_whitespace=True,
+        min_length=1,
+        max_length=MAX_SINGLE_LINE_LENGTH,
+        pattern=NO_NUL_PATTERN,
+    ),
+]
+
+# The default of a PATCH field that may be absent but not null. Pydantic does not validate a
+# default, and `model_dump(exclude_unset=True)` drops it.
+OMITTED: Any = None
 
 ItemT = TypeVar("ItemT")
 

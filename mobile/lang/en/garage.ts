@@ -1,3 +1,3 @@
 import type de from '@/lang/de/garage'
 
-export default {} satisfies typeof de
+export default { plateLabel: 'Number plate {{plate}}' } satisfies typeof de
