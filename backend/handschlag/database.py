@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engin
 logger = logging.getLogger(__name__)
 
 AFTER_COMMIT_KEY = "after_commit_callbacks"
+AFTER_ROLLBACK_KEY = "after_rollback_callbacks"
 
 
 def build_driver_url(database_url: str) -> URL:
@@ -28,15 +29,29 @@ def run_after_commit(session: AsyncSession, callback: Callable[[], Awaitable[obj
     session.info.setdefault(AFTER_COMMIT_KEY, []).append(callback)
 
 
-@asynccontextmanager
-async def open_transaction(engine: AsyncEngine) -> AsyncIterator[AsyncSession]:
-    """Commit on exit, then run the callbacks registered with `run_after_commit` in order."""
-    async with AsyncSession(engine, expire_on_commit=False) as session:
-        yield session
-        await session.commit()
-    for callback in session.info.get(AFTER_COMMIT_KEY, []):
+def run_after_rollback(session: AsyncSession, callback: Callable[[], Awaitable[object]]) -> None:
+    """Undo a side effect outside the database if `session` does not commit."""
+    session.info.setdefault(AFTER_ROLLBACK_KEY, []).append(callback)
+
+
+async def run_callbacks(session: AsyncSession, key: str) -> None:
+    for callback in session.info.get(key, []):
         try:
             await callback()
         except Exception:
-            # The write is durable, so the caller must still receive its acknowledgement.
-            logger.exception("After-commit callback failed")
+            # The transaction's outcome is final, so the caller must still receive it.
+            logger.exception("A callback in %s failed", key)
+
+
+@asynccontextmanager
+async def open_transaction(engine: AsyncEngine) -> AsyncIterator[AsyncSession]:
+    """Commit on exit, then run the callbacks registered for the outcome in order."""
+    session = AsyncSession(engine, expire_on_commit=False)
+    try:
+        async with session:
+            yield session
+            await session.commit()
+    except Exception:
+        await run_callbacks(session, AFTER_ROLLBACK_KEY)
+        raise
+    await run_callbacks(session, AFTER_COMMIT_KEY)

@@ -3,10 +3,14 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from handschlag.errors import PayloadTooLargeError
 from handschlag.lang.common import BODY_TOO_LARGE
+from handschlag.services.file_content import (
+    MAX_DOCUMENT_MEGABYTES,
+    MAX_RECEIPT_PDF_MEGABYTES,
+    MEGABYTE,
+)
 
-MEGABYTE = 1024 * 1024
 DEFAULT_LIMIT_MEGABYTES = 1
-UPLOAD_LIMIT_MEGABYTES = {"/attachments": 10, "/documents": 100}
+UPLOAD_LIMIT_MEGABYTES = {"/attachments": MAX_RECEIPT_PDF_MEGABYTES, "/documents": MAX_DOCUMENT_MEGABYTES}
 MULTIPART_OVERHEAD_BYTES = 16 * 1024
 
 
