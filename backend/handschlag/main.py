@@ -12,7 +12,7 @@ from handschlag.context import AppContext
 from handschlag.database import create_database_engine
 from handschlag.integrations.mail import Mailer
 from handschlag.realtime.server import create_socket_server, register_socket_handlers
-from handschlag.routes.body_limit import BodyLimitMiddleware
+from handschlag.routes.body_limit import UPLOAD_LIMIT_MEGABYTES, BodyLimitMiddleware
 from handschlag.routes.error_handlers import register_error_handlers
 from handschlag.routes.registry import ROUTERS
 from handschlag.schemas.base import ErrorResponse
@@ -35,6 +35,7 @@ def create_api() -> FastAPI:
         generate_unique_id_function=lambda route: route.name,
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
     )
+    api.state.upload_limit_megabytes = dict(UPLOAD_LIMIT_MEGABYTES)
     api.add_middleware(BodyLimitMiddleware)
     register_error_handlers(api)
     for router in ROUTERS:

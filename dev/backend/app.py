@@ -22,6 +22,7 @@ def create_dev_app(settings: DevSettings) -> FastAPI:
     app.include_router(billing_routes.router)
     app.include_router(contract_routes.router)
     app.include_router(print_routes.router)
+    app.state.upload_limit_megabytes["/dev/print"] = print_routes.MAX_HTML_MEGABYTES
     # The browser preview is served from another local port.
     app.add_middleware(
         CORSMiddleware,

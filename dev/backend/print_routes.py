@@ -13,6 +13,7 @@ from handschlag.lang.message import Message
 
 CHROMIUM_COMMANDS = ("chromium", "chromium-browser", "google-chrome", "google-chrome-stable")
 PRINT_TIMEOUT_SECONDS = 120
+MAX_HTML_MEGABYTES = 200
 CHROMIUM_MISSING = Message(
     "chromiumMissing",
     de="Chromium fehlt. Installiere es oder setze CHROMIUM_PATH.",

@@ -10,7 +10,10 @@ from handschlag.services.file_content import (
 )
 
 DEFAULT_LIMIT_MEGABYTES = 1
-UPLOAD_LIMIT_MEGABYTES = {"/attachments": MAX_RECEIPT_PDF_MEGABYTES, "/documents": MAX_DOCUMENT_MEGABYTES}
+UPLOAD_LIMIT_MEGABYTES = {
+    "/attachments": MAX_RECEIPT_PDF_MEGABYTES,
+    "/documents": MAX_DOCUMENT_MEGABYTES,
+}
 MULTIPART_OVERHEAD_BYTES = 16 * 1024
 
 
@@ -28,8 +31,9 @@ class BodyLimitMiddleware:
             await self.app(scope, receive, send)
             return
 
-        megabytes = UPLOAD_LIMIT_MEGABYTES.get(scope["path"], DEFAULT_LIMIT_MEGABYTES)
-        overhead_bytes = MULTIPART_OVERHEAD_BYTES if scope["path"] in UPLOAD_LIMIT_MEGABYTES else 0
+        upload_limits = scope["app"].state.upload_limit_megabytes
+        megabytes = upload_limits.get(scope["path"], DEFAULT_LIMIT_MEGABYTES)
+        overhead_bytes = MULTIPART_OVERHEAD_BYTES if scope["path"] in upload_limits else 0
         declared_bytes = int(Headers(scope=scope).get("content-length", 0))
         received_bytes = 0
 
