@@ -4,7 +4,7 @@ import sqlalchemy as sa
 from alembic import op
 
 revision = "files"
-down_revision = "accounts"
+down_revision = "garage"
 
 
 def upgrade() -> None:
