@@ -4,6 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { cleanup, configure } from '@testing-library/react-native'
 
 import { createFakeDevice } from '@/__tests__/support/fakeDevice'
+import { socketServer } from '@/__tests__/support/fakeSocket'
 import { setDevice } from '@/device/registry'
 import { useDialog } from '@/stores/dialog'
 import { endSession } from '@/stores/session'
@@ -22,6 +23,7 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 )
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'))
+jest.mock('socket.io-client', () => require('@/__tests__/support/fakeSocket'))
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }))
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }))
 
@@ -29,6 +31,7 @@ configure({ asyncUtilTimeout: 10_000 })
 
 beforeEach(() => {
   setDevice(createFakeDevice())
+  socketServer.reset()
 })
 
 afterEach(async () => {

@@ -1,3 +1,0 @@
-import type { QrScanner } from '@/device/qrScanner'
-
-export const qrScannerStandIn: QrScanner = {}

@@ -1,3 +1,0 @@
-export type QrScanner = object
-
-export const nativeQrScanner: QrScanner = {}
