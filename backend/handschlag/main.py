@@ -1,5 +1,6 @@
 """The application factory. Each entry point passes its own integrations."""
 
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -11,6 +12,7 @@ from limits.aio.strategies import MovingWindowRateLimiter
 from handschlag.context import AppContext
 from handschlag.database import create_database_engine
 from handschlag.integrations.mail import Mailer
+from handschlag.realtime.contracts import renew_presence_periodically
 from handschlag.realtime.server import create_socket_server, register_socket_handlers
 from handschlag.routes.body_limit import UPLOAD_LIMIT_MEGABYTES, BodyLimitMiddleware
 from handschlag.routes.error_handlers import register_error_handlers
@@ -21,7 +23,9 @@ from handschlag.settings import Settings
 
 @asynccontextmanager
 async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    presence_task = asyncio.create_task(renew_presence_periodically(app.state.context))
     yield
+    presence_task.cancel()
     await app.state.context.engine.dispose()
 
 

@@ -8,28 +8,14 @@ from typing import Any
 from pydantic.json_schema import models_json_schema
 
 from handschlag.main import create_api
-from handschlag.schemas.contracts import content, contract, fields
 from handschlag.schemas.contracts.events import SOCKET_SCHEMAS
-
-HTTP_SCHEMAS: list[Any] = [
-    content.ContractContent,
-    content.SignatureRequest,
-    contract.ContractResponse,
-    contract.ContractSummary,
-    contract.CreateContractRequest,
-    contract.InviteResponse,
-    contract.JoinContractRequest,
-    contract.NextStepRequest,
-    contract.SigningRecord,
-    fields.ContractCatalogue,
-]
 
 
 def build_openapi_document() -> dict[str, Any]:
     """Describe the routes, and add the socket payloads as schemas that no route refers to."""
     document = create_api().openapi()
     _, socket_schemas = models_json_schema(
-        [(schema, "validation") for schema in SOCKET_SCHEMAS + HTTP_SCHEMAS],
+        [(schema, "validation") for schema in SOCKET_SCHEMAS],
         ref_template="#/components/schemas/{model}",
     )
     schemas = socket_schemas["$defs"] | document["components"]["schemas"]

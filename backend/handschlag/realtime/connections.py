@@ -4,24 +4,33 @@ from socketio import exceptions as socket_exceptions
 
 from handschlag.context import AppContext
 from handschlag.database import open_transaction
-from handschlag.errors import UnauthorizedError
+from handschlag.lang.message import parse_locale
+from handschlag.realtime.handlers import SocketClient, get_failure_message
 from handschlag.services.auth_sessions import authenticate_token, register_socket, unregister_socket
+from handschlag.services.contracts.presence import clear_socket_presence
 
 
 def register_connection_handlers(context: AppContext) -> None:
     async def handle_connect(socket_id: str, _environ: object, auth: object = None) -> None:
-        token = auth.get("token") if isinstance(auth, dict) else None
+        handshake = auth if isinstance(auth, dict) else {}
         try:
             async with open_transaction(context.engine) as session:
-                auth_session = await authenticate_token(context, session, str(token))
+                auth_session = await authenticate_token(
+                    context, session, str(handshake.get("token"))
+                )
                 await register_socket(session, auth_session, socket_id)
-        except UnauthorizedError as error:
-            raise socket_exceptions.ConnectionRefusedError(error.message.code) from error
-        await context.socket_server.save_session(socket_id, {"user_id": auth_session.user_id})
+        except Exception as error:
+            raise socket_exceptions.ConnectionRefusedError(
+                get_failure_message(error).code
+            ) from error
+        locale = parse_locale(str(handshake.get("locale") or auth_session.user.locale))
+        client = SocketClient(socket_id, auth_session.user_id, locale)
+        await context.socket_server.save_session(socket_id, {"client": client})
 
     async def handle_disconnect(socket_id: str, _reason: str) -> None:
         async with open_transaction(context.engine) as session:
             await unregister_socket(session, socket_id)
+            await clear_socket_presence(context, session, socket_id)
 
     context.socket_server.on("connect", handle_connect)
     context.socket_server.on("disconnect", handle_disconnect)

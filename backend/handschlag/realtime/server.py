@@ -2,6 +2,7 @@ import socketio
 
 from handschlag.context import AppContext
 from handschlag.realtime.connections import register_connection_handlers
+from handschlag.realtime.contracts import register_contract_handlers
 
 MAX_MESSAGE_BYTES = 1024 * 1024
 
@@ -19,3 +20,4 @@ def create_socket_server(manager: socketio.AsyncManager) -> socketio.AsyncServer
 
 def register_socket_handlers(context: AppContext) -> None:
     register_connection_handlers(context)
+    register_contract_handlers(context)

@@ -1,0 +1,70 @@
+"""The contract events that the app emits."""
+
+import asyncio
+import logging
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from handschlag.context import AppContext
+from handschlag.realtime.handlers import SocketClient, register_handler
+from handschlag.schemas.contracts.events import (
+    ContractRoomRequest,
+    FieldUpdateRequest,
+    FieldUpdateSuccess,
+    PresenceRequest,
+    SocketSuccess,
+)
+from handschlag.services.contracts import presence
+from handschlag.services.contracts.changes import begin_change
+from handschlag.services.contracts.fields import update_field
+
+logger = logging.getLogger(__name__)
+
+
+async def handle_join(
+    context: AppContext, session: AsyncSession, client: SocketClient, request: ContractRoomRequest
+) -> SocketSuccess:
+    change = await begin_change(context, session, request.contract_id, client.user_id)
+    await presence.join_room(change, client.socket_id, client.locale)
+    return SocketSuccess(ok=True)
+
+
+async def handle_leave(
+    context: AppContext, session: AsyncSession, client: SocketClient, request: ContractRoomRequest
+) -> SocketSuccess:
+    await presence.leave_room(context, session, client.socket_id, request.contract_id)
+    return SocketSuccess(ok=True)
+
+
+async def handle_field_update(
+    context: AppContext, session: AsyncSession, client: SocketClient, request: FieldUpdateRequest
+) -> FieldUpdateSuccess:
+    change = await begin_change(context, session, request.contract_id, client.user_id)
+    events = await update_field(change, request, client.socket_id)
+    return FieldUpdateSuccess(ok=True, **dict(events[client.locale]))
+
+
+async def handle_presence(
+    context: AppContext, session: AsyncSession, client: SocketClient, request: PresenceRequest
+) -> SocketSuccess:
+    await presence.set_focused_field(
+        context, session, client.socket_id, request.contract_id, request.field_key
+    )
+    return SocketSuccess(ok=True)
+
+
+def register_contract_handlers(context: AppContext) -> None:
+    register_handler(context, "contract:join", ContractRoomRequest, handle_join)
+    register_handler(context, "contract:leave", ContractRoomRequest, handle_leave)
+    register_handler(context, "presence", PresenceRequest, handle_presence)
+    register_handler(context, "field:update", FieldUpdateRequest, handle_field_update)
+
+
+async def renew_presence_periodically(context: AppContext) -> None:
+    """Runs until it is cancelled."""
+    while True:
+        await asyncio.sleep(presence.RENEWAL_INTERVAL.total_seconds())
+        try:
+            await presence.renew_presence(context)
+        except Exception:
+            logger.exception("Presence renewal failed")
