@@ -5,7 +5,7 @@ from alembic import op
 from sqlalchemy.dialects import postgresql
 
 revision = "contracts"
-down_revision = "garage"
+down_revision = "files"
 
 
 def upgrade() -> None:
