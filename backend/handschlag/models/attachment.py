@@ -1,7 +1,7 @@
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import Text
+from sqlalchemy import ForeignKey, Text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from handschlag.models.stored_file import StoredFile
@@ -27,7 +27,9 @@ class Attachment(StoredFile):
     position: Mapped[int] = mapped_column(default=0)
 
     # The check that lists the photo in one of its items.
-    check_id: Mapped[UUID | None] = mapped_column(index=True)
+    check_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("checks.id", ondelete="CASCADE"), index=True
+    )
 
     # The entry that lists the receipt or photo.
     service_entry_id: Mapped[UUID | None] = mapped_column(index=True)

@@ -11,7 +11,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from handschlag.errors import NotFoundError
-from handschlag.models.base import Record
+from handschlag.models.base import Base
 from handschlag.services.pagination import RecordT
 
 
@@ -48,9 +48,7 @@ async def insert_record_once(
     return await get_owned_record(session, scope, model, record_id), False
 
 
-async def update_record(
-    session: AsyncSession, record: Record, changes: Mapping[str, object]
-) -> None:
+async def update_record(session: AsyncSession, record: Base, changes: Mapping[str, object]) -> None:
     for attribute_name, value in changes.items():
         setattr(record, attribute_name, value)
     await session.flush()
