@@ -4,7 +4,7 @@ import sqlalchemy as sa
 from alembic import op
 
 revision = "checks"
-down_revision = "files"
+down_revision = "contracts"
 
 
 def upgrade() -> None:

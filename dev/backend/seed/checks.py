@@ -1,5 +1,5 @@
 import json
-from datetime import date, timedelta
+from datetime import timedelta
 from io import BytesIO
 from pathlib import Path
 from uuid import UUID, uuid4
@@ -9,6 +9,7 @@ from PIL import Image, ImageDraw, ImageFilter
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.backend.tiers import Tier, set_tier
+from handschlag.clock import get_current_time
 from handschlag.context import AppContext
 from handschlag.models.check import CheckItemStatus
 from handschlag.models.user import User
@@ -84,7 +85,7 @@ def build_check(
         {
             "id": uuid4(),
             "title": f"{make} {model}, {first_registration_month[:4]}",
-            "date": date.today() - timedelta(days=age_days),
+            "date": get_current_time().date() - timedelta(days=age_days),
             "location": location,
             "status": "finished" if answered_count is None else "inProgress",
             "make": make,
