@@ -34,7 +34,13 @@ export default defineConfig({
     {
       command: 'npm run dev:backend -- --reset',
       url: `${API_URL}/health`,
-      env: { API_PORT, DATABASE_URL, CHROMIUM_PATH, STORAGE_DIRECTORY: 'test-results/storage' },
+      env: {
+        API_PORT,
+        DATABASE_URL,
+        CHROMIUM_PATH,
+        STORAGE_DIRECTORY: 'test-results/storage',
+        PASSKEY_EXTRA_ORIGINS: JSON.stringify([APP_URL]),
+      },
       timeout: 120_000,
     },
     {

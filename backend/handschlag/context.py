@@ -5,6 +5,7 @@ from limits.aio.strategies import RateLimiter
 from sqlalchemy.ext.asyncio import AsyncEngine
 
 from handschlag.integrations.mail import Mailer
+from handschlag.integrations.stores.base import ReceiptVerifier
 from handschlag.settings import Settings
 
 
@@ -17,3 +18,4 @@ class AppContext:
     mailer: Mailer
     socket_server: socketio.AsyncServer
     rate_limiter: RateLimiter
+    receipt_verifier: ReceiptVerifier

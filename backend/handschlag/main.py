@@ -12,6 +12,7 @@ from limits.aio.strategies import MovingWindowRateLimiter
 from handschlag.context import AppContext
 from handschlag.database import create_database_engine
 from handschlag.integrations.mail import Mailer
+from handschlag.integrations.stores.base import ReceiptVerifier
 from handschlag.realtime.contracts import renew_presence_periodically
 from handschlag.realtime.server import create_socket_server, register_socket_handlers
 from handschlag.routes.body_limit import UPLOAD_LIMIT_MEGABYTES, BodyLimitMiddleware
@@ -53,6 +54,7 @@ def create_app(
     mailer: Mailer,
     socket_manager: socketio.AsyncManager,
     rate_limit_storage: Storage,
+    receipt_verifier: ReceiptVerifier,
 ) -> FastAPI:
     context = AppContext(
         settings=settings,
@@ -60,6 +62,7 @@ def create_app(
         mailer=mailer,
         socket_server=create_socket_server(socket_manager),
         rate_limiter=MovingWindowRateLimiter(rate_limit_storage),
+        receipt_verifier=receipt_verifier,
     )
     register_socket_handlers(context)
     app = create_api()

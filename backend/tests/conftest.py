@@ -18,6 +18,7 @@ from sqlalchemy import event
 
 from handschlag.clock import get_current_time
 from handschlag.database import open_transaction
+from handschlag.integrations.stores.base import ReceiptVerifier
 from handschlag.main import create_app
 from handschlag.models.base import Base
 from handschlag.services.auth_sessions import create_auth_session
@@ -73,6 +74,7 @@ def settings(database_url, tmp_path):
         database_url=database_url,
         jwt_secret=secrets.token_hex(32),
         storage_directory=tmp_path / "storage",
+        passkey_domain="handschlag.test",
     )
 
 
@@ -82,12 +84,19 @@ def mailer():
 
 
 @pytest.fixture
-async def app(settings, mailer):
+def receipt_verifier():
+    """No store is configured, unless a test module overrides this fixture."""
+    return ReceiptVerifier({})
+
+
+@pytest.fixture
+async def app(settings, mailer, receipt_verifier):
     app = create_app(
         settings,
         mailer=mailer,
         socket_manager=socketio.AsyncManager(),
         rate_limit_storage=MemoryStorage(),
+        receipt_verifier=receipt_verifier,
     )
     yield app
     engine = app.state.context.engine

@@ -3,9 +3,11 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from limits.aio.storage import MemoryStorage
 
-from dev.backend import account_routes, billing_routes, contract_routes, print_routes
+from dev.backend import account_routes, contract_routes, print_routes
 from dev.backend.mailer import ConsoleMailer
 from dev.backend.settings import DevSettings
+from dev.backend.store import StandInStore
+from handschlag.integrations.stores.base import ReceiptVerifier
 from handschlag.main import create_app
 
 
@@ -16,10 +18,10 @@ def create_dev_app(settings: DevSettings) -> FastAPI:
         mailer=mailer,
         socket_manager=socketio.AsyncManager(),
         rate_limit_storage=MemoryStorage(),
+        receipt_verifier=ReceiptVerifier({"appStore": StandInStore(), "playStore": StandInStore()}),
     )
     app.state.mailer = mailer
     app.include_router(account_routes.router)
-    app.include_router(billing_routes.router)
     app.include_router(contract_routes.router)
     app.include_router(print_routes.router)
     app.state.upload_limit_megabytes["/dev/print"] = print_routes.MAX_HTML_MEGABYTES
