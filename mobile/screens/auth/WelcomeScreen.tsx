@@ -16,6 +16,7 @@ import { signInSchema } from '@/models/signInForm'
 import type { SignInForm } from '@/models/signInForm'
 import WelcomeFeatures from '@/screens/auth/WelcomeFeatures'
 import WelcomeHero from '@/screens/auth/WelcomeHero'
+import PasskeySignInButton from '@/screens/passkeys/PasskeySignInButton'
 import { requestSignInCode } from '@/services/authService'
 import { continueAsGuest, useSession } from '@/stores/session'
 
@@ -70,6 +71,7 @@ const WelcomeScreen = () => {
             isLoading={sendCode.isPending}
             onPress={sendCode.run}
           />
+          <PasskeySignInButton />
           <Button
             variant="text"
             label={t('auth.continueAsGuest')}
