@@ -4,7 +4,7 @@ import sqlalchemy as sa
 from alembic import op
 
 revision = "billing"
-down_revision = "contracts"
+down_revision = "checks"
 
 
 def upgrade() -> None:
