@@ -23,6 +23,8 @@ interface RecordListProps<T> {
   emptyState?: EmptyStateProps
   /** Scrolls with the items. It remounts when the list becomes empty, so keep inputs outside. */
   header?: ReactNode
+  /** Follows the items, or the empty state. */
+  footer?: ReactElement
 }
 
 /** A list with pull to refresh and its loading, error and empty states. */
@@ -34,6 +36,7 @@ const RecordList = <T extends { id: string }>({
   refreshState,
   emptyState,
   header,
+  footer,
 }: RecordListProps<T>) => {
   const colors = useColors()
   const headerView = header ? <View style={styles.header}>{header}</View> : null
@@ -60,6 +63,7 @@ const RecordList = <T extends { id: string }>({
         ) : (
           <LoadingState refreshState={refreshState} />
         )}
+        {hasLoaded && footer}
       </ScrollView>
     )
   }
@@ -79,6 +83,7 @@ const RecordList = <T extends { id: string }>({
         )
       }}
       ListHeaderComponent={headerView}
+      ListFooterComponent={footer}
       // The default would keep a new first item out of view.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}

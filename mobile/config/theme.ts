@@ -68,6 +68,23 @@ export const objectColors = {
   glass: '#dbeafe',
   headlight: '#fde68a',
   tailLight: '#dc2626',
+  certificatePaper: '#e3efdc',
+  certificatePrint: '#a9c4a0',
+}
+
+export const paintColors = {
+  black: '#26272b',
+  grey: '#55647a',
+  silver: '#b4bac2',
+  white: '#f3f2ef',
+  blue: '#1f5fbf',
+  teal: '#0f7f76',
+  green: '#3d7d3a',
+  yellow: '#f0bf24',
+  orange: '#e8721c',
+  red: '#d32a2a',
+  burgundy: '#98173c',
+  brown: '#77523a',
 }
 
 export const fonts = {

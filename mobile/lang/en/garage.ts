@@ -1,3 +1,90 @@
 import type de from '@/lang/de/garage'
 
-export default { plateLabel: 'Number plate {{plate}}' } satisfies typeof de
+export default {
+  plateLabel: 'Number plate {{plate}}',
+  addVehicle: 'Vehicle',
+  noAppointment: 'No appointment planned',
+  empty: {
+    title: 'Add your first vehicle',
+    message: 'Keep its details at hand and never miss an inspection again.',
+    action: 'Add vehicle',
+  },
+  missing: {
+    title: 'Vehicle not found',
+    message: 'It was deleted, perhaps on another phone.',
+  },
+  fields: {
+    make: 'Make',
+    model: 'Model',
+    nickname: 'Nickname',
+    color: 'Colour',
+    mileageKm: 'Mileage',
+    plate: 'Number plate',
+    vin: 'VIN',
+    hsn: 'HSN',
+    tsn: 'TSN',
+    firstRegistration: 'First registration',
+  },
+  colors: {
+    black: 'Black',
+    grey: 'Grey',
+    silver: 'Silver',
+    white: 'White',
+    blue: 'Blue',
+    teal: 'Teal',
+    green: 'Green',
+    yellow: 'Yellow',
+    orange: 'Orange',
+    red: 'Red',
+    burgundy: 'Burgundy',
+    brown: 'Brown',
+  },
+  form: {
+    addTitle: 'New vehicle',
+    editTitle: 'Edit vehicle',
+    certificateHeading: 'From the registration certificate (optional)',
+    appearanceHeading: 'In your garage (optional)',
+    vinHint: 'Vehicle identification number, 17 characters',
+    typeCodeHint: 'Imported cars often show only zeros here.',
+    saved: 'Vehicle saved',
+  },
+  certificate: {
+    title: 'Where do I find this?',
+    field: 'Field {{code}}',
+    explanation:
+      'Each field of the registration certificate has a code. Only the first three characters of field 2.2 count.',
+  },
+  validation: {
+    vin: 'A VIN has 17 characters, and you entered {{length}}.',
+    vinCharacters: 'A VIN has only digits and the letters A to Z.',
+    vinForbiddenLetter:
+      'A VIN never contains the letter {{letter}}. Did you mean the digit {{digit}}?',
+    hsn: 'An HSN has 4 digits, for example 0603.',
+    tsn: 'A TSN has 3 letters or digits, for example BJM.',
+  },
+  inspectionOffer: {
+    title: 'When is the next inspection?',
+    message:
+      'The sticker on the rear plate shows the month of the next HU. Add it, and we will remind you in good time.',
+    confirm: 'Add inspection date',
+    cancel: 'Later',
+  },
+  deletion: {
+    action: 'Delete vehicle',
+    title: 'Delete “{{name}}”?',
+    message: 'The vehicle will be deleted for good.',
+    alsoDeleted: 'These go with it:',
+    appointments_one: '{{count}} appointment and its reminder',
+    appointments_other: '{{count}} appointments and their reminders',
+    serviceEntries_one: '{{count}} service book entry with its receipts and photos',
+    serviceEntries_other: '{{count}} service book entries with their receipts and photos',
+    deleted: 'Vehicle deleted',
+  },
+  detail: {
+    appointments: 'Appointments',
+    addAppointment: 'Add appointment',
+    data: 'Vehicle details',
+    completeData: 'Add missing details',
+    copyValue: 'Copy {{label}}',
+  },
+} satisfies typeof de

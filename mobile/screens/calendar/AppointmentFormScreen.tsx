@@ -1,0 +1,112 @@
+import { zodResolver } from '@hookform/resolvers/zod'
+import { randomUUID } from 'expo-crypto'
+import { useRef, useState } from 'react'
+import { useForm } from 'react-hook-form'
+import type { FieldErrors } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller'
+
+import Button from '@/components/Button'
+import Card from '@/components/Card'
+import Icon from '@/components/Icon'
+import ListRow from '@/components/ListRow'
+import Screen from '@/components/Screen'
+import WriteStatus from '@/components/WriteStatus'
+import { useAction } from '@/hooks/useAction'
+import { useDiscardGuard } from '@/hooks/useDiscardGuard'
+import { appointmentSchema, buildAppointmentInput } from '@/models/appointmentForm'
+import type { AppointmentFormInput, AppointmentFormOutput } from '@/models/appointmentForm'
+import type { ScreenProps } from '@/navigation/types'
+import AppointmentFields from '@/screens/calendar/AppointmentFields'
+import { addAppointment, appointments } from '@/stores/appointments'
+import { requestReminderPermission } from '@/stores/reminders'
+import { vehicles } from '@/stores/vehicles'
+import { getNextTyreChangeDate } from '@/utils/appointments'
+import { getToday } from '@/utils/dates'
+import { playHaptic } from '@/utils/haptics'
+import { pickChanges } from '@/utils/records'
+import { showToast } from '@/utils/toast'
+
+const TYRE_CHANGE_INTERVAL_MONTHS = '6'
+
+const getOnlyVehicleId = (): string | undefined => {
+  const records = vehicles.getRecords()
+  return records.length === 1 ? records[0]?.id : undefined
+}
+
+const AppointmentFormScreen = ({
+  navigation,
+  route: { params },
+}: ScreenProps<'AppointmentForm'>) => {
+  const { t } = useTranslation()
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null)
+  // Fixed for the life of the form, so that a second save creates no second appointment.
+  const [appointmentId] = useState(() => params?.appointmentId ?? randomUUID())
+  const [original] = useState(() => appointments.getRecord(appointmentId))
+  const form = useForm({
+    resolver: zodResolver(appointmentSchema),
+    defaultValues: buildAppointmentInput(
+      original ?? { vehicleId: getOnlyVehicleId(), ...params?.prefill },
+    ),
+  })
+  const allowLeaving = useDiscardGuard(form.formState.isDirty)
+
+  const applyTyreChange = (): void => {
+    const { dueDate, note } = form.getValues()
+    const title = t('calendar.tyreChange')
+    const options = { shouldDirty: true, shouldValidate: true }
+    playHaptic('selection')
+    form.setValue('type', 'other', options)
+    form.setValue('dueDate', dueDate || getNextTyreChangeDate(getToday()), options)
+    form.setValue('repeatIntervalMonths', TYRE_CHANGE_INTERVAL_MONTHS, options)
+    form.setValue('note', note.startsWith(title) ? note : `${title}\n${note}`.trim(), options)
+  }
+
+  const saveAppointment = async (values: AppointmentFormOutput): Promise<void> => {
+    if (original) {
+      await appointments.updateRecord(appointmentId, pickChanges(original, values))
+    } else {
+      await addAppointment(values, appointmentId)
+    }
+    allowLeaving()
+    navigation.goBack()
+    showToast(t('calendar.form.saved'))
+    if (values.isReminderEnabled) {
+      await requestReminderPermission()
+    }
+  }
+
+  const revealErrors = (errors: FieldErrors<AppointmentFormInput>): void => {
+    playHaptic('error')
+    // Pickers take no focus, so the form does not scroll to them by itself.
+    if (errors.vehicleId || errors.dueDate) {
+      scrollRef.current?.scrollTo({ y: 0 })
+    }
+  }
+
+  const save = useAction(form.handleSubmit(saveAppointment, revealErrors))
+
+  return (
+    <Screen
+      scrollRef={scrollRef}
+      title={t(original ? 'calendar.form.editTitle' : 'calendar.form.addTitle')}
+      footer={<Button label={t('common.save')} isLoading={save.isPending} onPress={save.run} />}
+    >
+      <WriteStatus recordId={appointmentId} />
+      {!original && !params?.prefill?.type && (
+        <Card isDivided>
+          <ListRow
+            icon="tire"
+            title={t('calendar.tyreChange')}
+            subtitle={t('calendar.form.tyreChangeHint')}
+            trailing={<Icon name="auto-fix" tone="accent" />}
+            onPress={applyTyreChange}
+          />
+        </Card>
+      )}
+      <AppointmentFields form={form} />
+    </Screen>
+  )
+}
+
+export default AppointmentFormScreen

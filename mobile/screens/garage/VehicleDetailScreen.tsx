@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next'
+
+import EmptyState from '@/components/EmptyState'
+import Screen from '@/components/Screen'
+import { useRefresh } from '@/hooks/useRefresh'
+import type { ScreenProps } from '@/navigation/types'
+import VehicleAppointmentsSection from '@/screens/garage/VehicleAppointmentsSection'
+import VehicleDataSection from '@/screens/garage/VehicleDataSection'
+import VehicleHero from '@/screens/garage/VehicleHero'
+import { refreshGarage } from '@/stores/garage'
+import { vehicles } from '@/stores/vehicles'
+import { getVehicleName } from '@/utils/vehicles'
+
+const VehicleDetailScreen = ({ navigation, route }: ScreenProps<'VehicleDetail'>) => {
+  const { t } = useTranslation()
+  const { vehicleId } = route.params
+  const vehicle = vehicles.useRecord(vehicleId)
+  useRefresh(refreshGarage)
+  const openForm = (): void => navigation.navigate('VehicleForm', { vehicleId })
+
+  if (!vehicle) {
+    return (
+      <Screen title={t('common.tabs.Garage')}>
+        <EmptyState
+          icon="car-off"
+          tone="neutral"
+          title={t('garage.missing.title')}
+          message={t('garage.missing.message')}
+          action={{ label: t('common.close'), onPress: navigation.goBack }}
+        />
+      </Screen>
+    )
+  }
+  return (
+    <Screen
+      title={getVehicleName(vehicle)}
+      actions={[{ icon: 'pencil-outline', label: t('common.edit'), onPress: openForm }]}
+    >
+      <VehicleHero vehicle={vehicle} />
+      <VehicleAppointmentsSection vehicleId={vehicleId} />
+      <VehicleDataSection vehicle={vehicle} onEdit={openForm} />
+    </Screen>
+  )
+}
+
+export default VehicleDetailScreen
