@@ -12,3 +12,7 @@ class UserResponse(Schema):
     is_premium: bool
     premium_expires_at: datetime | None
     created_at: datetime
+
+
+class AccountUpdate(Schema):
+    locale: Locale
