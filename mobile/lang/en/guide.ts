@@ -1,3 +1,21 @@
 import type de from '@/lang/de/guide'
 
-export default {} satisfies typeof de
+export default {
+  topics: {
+    registration: 'Registration',
+    insurance: 'Insurance',
+    buying: 'Buying',
+    selling: 'Selling',
+  },
+  search: 'Search the guide',
+  matchCount_one: '{{count}} result',
+  matchCount_other: '{{count}} results',
+  noMatchTitle: 'Nothing found',
+  noMatchMessage: 'Try another word, such as “register” or “eVB”.',
+  showAll: 'Show all articles',
+  readingTime: '{{minutes}} min read',
+  reviewedOn: 'As of {{date}}',
+  related: 'More on this topic',
+  missingTitle: 'Article not available',
+  missingMessage: 'This article is no longer part of the guide.',
+} satisfies typeof de

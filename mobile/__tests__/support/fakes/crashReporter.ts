@@ -1,1 +1,4 @@
-export const createFakeCrashReporter = () => ({})
+export const createFakeCrashReporter = () => {
+  const reports = []
+  return { reports, start: () => {}, recordError: (error) => void reports.push(error) }
+}
