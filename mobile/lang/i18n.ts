@@ -12,6 +12,8 @@ declare module 'i18next' {
   }
 }
 
+export const LOCALES: Locale[] = ['de', 'en']
+
 /** English serves every device language other than German. */
 export const getDeviceLocale = (): Locale => (getLocales()[0].languageCode === 'de' ? 'de' : 'en')
 

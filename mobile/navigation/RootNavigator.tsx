@@ -12,6 +12,7 @@ import { Stack } from '@/navigation/stack'
 import TabNavigator from '@/navigation/TabNavigator'
 import VerifyCodeScreen from '@/screens/auth/VerifyCodeScreen'
 import WelcomeScreen from '@/screens/auth/WelcomeScreen'
+import DeleteAccountScreen from '@/screens/settings/DeleteAccountScreen'
 import PendingWritesScreen from '@/screens/sync/PendingWritesScreen'
 import { useSession } from '@/stores/session'
 
@@ -36,6 +37,7 @@ const RootNavigator = () => {
       {status === 'signedIn' ? (
         <>
           <Stack.Screen name="PendingWrites" component={PendingWritesScreen} />
+          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
           {billingScreens}
           {checkScreens}
           {contractScreens}

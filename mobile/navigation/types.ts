@@ -24,6 +24,7 @@ export type RootStackParamList = {
   VerifyCode: { email: string }
   Tabs: NavigatorScreenParams<TabParamList> | undefined
   PendingWrites: undefined
+  DeleteAccount: undefined
 } & BillingParamList &
   CheckParamList &
   ContractParamList &

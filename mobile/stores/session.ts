@@ -70,7 +70,13 @@ export const storeUser = async (user: User): Promise<void> => {
   await AsyncStorage.setItem(USER_KEY, JSON.stringify(user))
 }
 
-export const refreshUser = async (): Promise<void> => storeUser(await fetchAccount())
+export const refreshUser = async (): Promise<void> => {
+  const previousLocale = useSession.getState().user?.locale
+  const user = await fetchAccount()
+  // A language change that was acknowledged during the request is newer than the response.
+  const locale = useSession.getState().user?.locale
+  await storeUser(locale && locale !== previousLocale ? { ...user, locale } : user)
+}
 
 /** Clears the user's data from the phone. An expiry keeps the pending writes. */
 export const endSession = async (reason: SessionEndReason): Promise<void> => {

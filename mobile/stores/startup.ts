@@ -1,6 +1,7 @@
 import type { Device } from '@/device/Device'
 import { setDevice } from '@/device/registry'
 import { configureApi } from '@/services/apiClient'
+import { restoreArticles } from '@/stores/articles'
 import { monitorConnectivity, subscribeToResume } from '@/stores/connectivity'
 import { startLocaleSync } from '@/stores/locale'
 import { endSession, refreshUser, restoreSession, useSession } from '@/stores/session'
@@ -17,12 +18,13 @@ const synchronizeSession = (): void => {
 /** Restores the stored session without waiting for the network. Returns the cleanup function. */
 export const startApp = async (device: Device, apiUrl: string): Promise<() => void> => {
   setDevice(device)
+  device.crashReporter.start()
   configureApi({
     apiUrl,
     getToken: () => useSession.getState().token,
     onUnauthorized: () => void endSession('expiry'),
   })
-  await restoreSession()
+  await Promise.all([restoreSession(), restoreArticles()])
   const cleanups = [
     await startLocaleSync(),
     monitorConnectivity(apiUrl),

@@ -59,8 +59,7 @@ export default {
   },
   crash: {
     title: 'Da ging etwas schief',
-    message:
-      'Die App konnte diese Ansicht nicht anzeigen. Was du gespeichert hast, ist noch da.',
+    message: 'Die App konnte diese Ansicht nicht anzeigen. Was du gespeichert hast, ist noch da.',
     restart: 'Zur Startseite',
   },
 }
