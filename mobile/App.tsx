@@ -19,6 +19,7 @@ import type { Device } from '@/device/Device'
 import { useSchemeName } from '@/hooks/useTheme'
 import RootNavigator from '@/navigation/RootNavigator'
 import { navigationRef } from '@/navigation/stack'
+import ErrorBoundary from '@/screens/recovery/ErrorBoundary'
 import { startApp } from '@/stores/startup'
 
 const FONTS = {
@@ -50,24 +51,26 @@ const App = ({ device, apiUrl }: AppProps) => {
     return null
   }
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider>
-        <KeyboardProvider>
-          <StatusBar style="light" />
-          <NavigationContainer
-            ref={navigationRef}
-            theme={navigationTheme}
-            onReady={SplashScreen.hide}
-          >
-            <ThemeProvider>
-              <RootNavigator />
-              <DialogHost />
-            </ThemeProvider>
-          </NavigationContainer>
-          <ToastHost />
-        </KeyboardProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <ErrorBoundary>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <KeyboardProvider>
+            <StatusBar style="light" />
+            <NavigationContainer
+              ref={navigationRef}
+              theme={navigationTheme}
+              onReady={SplashScreen.hide}
+            >
+              <ThemeProvider>
+                <RootNavigator />
+                <DialogHost />
+              </ThemeProvider>
+            </NavigationContainer>
+            <ToastHost />
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </ErrorBoundary>
   )
 }
 

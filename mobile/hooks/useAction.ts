@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react'
 
 import { getErrorMessage } from '@/services/ApiError'
+import { reportError } from '@/services/crashReports'
 import { showErrorToast } from '@/utils/toast'
 
 interface Action<TArguments extends unknown[]> {
@@ -26,6 +27,7 @@ export const useAction = <TArguments extends unknown[]>(
     try {
       await action(...args)
     } catch (error) {
+      reportError(error, 'action')
       onError(getErrorMessage(error), error)
     } finally {
       isRunning.current = false

@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto'
 import { create } from 'zustand'
 
 import { ApiError, getErrorMessage } from '@/services/ApiError'
+import { reportError } from '@/services/crashReports'
 import { selectSendableWrites } from '@/stores/queuedWrite'
 import type { QueuedWrite } from '@/stores/queuedWrite'
 import { createUserStore } from '@/stores/userStore'
@@ -70,6 +71,7 @@ const recordFailure = async (write: QueuedWrite, error: unknown): Promise<void> 
     scheduleRetry(write.partitionKey)
     return
   }
+  reportError(error, 'writeQueue')
   const { errorCode = 'unexpected', fieldErrors = {} } = error instanceof ApiError ? error : {}
   const refusal = { errorCode, fieldErrors, message: getErrorMessage(error) }
   await queueStore.putEntries({ [write.id]: { ...write, refusal } })
