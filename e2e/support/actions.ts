@@ -7,7 +7,8 @@ const API_PATTERN = `${API_URL}/**`
 export const pressButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true }).click()
 
-export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click()
+export const openTab = (page: Page, name: string | RegExp) =>
+  page.getByRole('tab', { name }).click()
 
 export const getField = (page: Page, label: string | RegExp) =>
   page.getByRole('textbox', { name: label, exact: true })

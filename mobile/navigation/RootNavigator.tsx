@@ -1,5 +1,6 @@
 import { useReducedMotion } from 'react-native-reanimated'
 
+import { useIncomingLinks } from '@/hooks/useIncomingLinks'
 import { billingScreens } from '@/navigation/billingScreens'
 import { checkScreens } from '@/navigation/checkScreens'
 import { contractScreens } from '@/navigation/contractScreens'
@@ -20,6 +21,7 @@ import { useSession } from '@/stores/session'
 const RootNavigator = () => {
   const status = useSession((session) => session.status)
   const isMotionReduced = useReducedMotion()
+  useIncomingLinks()
 
   return (
     <Stack.Navigator

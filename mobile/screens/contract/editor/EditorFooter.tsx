@@ -1,0 +1,94 @@
+import { useNavigation } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native'
+
+import Button from '@/components/Button'
+import type { ButtonProps } from '@/components/Button'
+import { findFollowingField, revealField, useEditor } from '@/screens/contract/editor/editorContext'
+import { useMissingFields } from '@/screens/contract/editor/useMissingFields'
+import { useContractSelector } from '@/stores/contracts'
+
+// Below this width, the preview button's icon would push the primary label onto three lines.
+const PREVIEW_ICON_MIN_WIDTH = 360
+
+interface EditorFooterProps {
+  onDelete: () => void
+}
+
+const EditorFooter = ({ onDelete }: EditorFooterProps) => {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const { width } = useWindowDimensions()
+  const editor = useEditor()
+  const { contractId } = editor
+  const missingFields = useMissingFields()
+  const state = useContractSelector(contractId, (contract) => ({
+    isCancelled: contract.status === 'cancelled',
+    activeStage: contract.activeStage,
+    editableFieldKeys: contract.editableFieldKeys,
+    hasSigned: contract.editableRoles.every((role) =>
+      contract.signatures.some((s) => s.role === role && s.stage === contract.activeStage),
+    ),
+  }))
+  if (!state) {
+    return null
+  }
+  if (state.isCancelled) {
+    return (
+      <Button variant="outline" label={t('contract.actions.delete.label')} onPress={onDelete} />
+    )
+  }
+
+  const stage = state.activeStage ?? 'purchase'
+  const ownMissingKeys = missingFields
+    .map(({ key }) => key)
+    .filter((key) => state.editableFieldKeys.includes(key))
+
+  const openStageScreen = (name: 'ContractPreview' | 'ContractReview'): void => {
+    Keyboard.dismiss()
+    navigation.navigate(name, { contractId, stage }, { pop: true })
+  }
+
+  const getPrimaryAction = (): ButtonProps => {
+    const [firstMissingKey] = ownMissingKeys
+    if (firstMissingKey) {
+      return {
+        label: t('contract.footer.nextField'),
+        onPress: () =>
+          revealField(editor, findFollowingField(editor, ownMissingKeys)?.key ?? firstMissingKey),
+      }
+    }
+    if (state.activeStage) {
+      return {
+        label: t(state.hasSigned ? 'contract.footer.signatures' : 'contract.footer.review'),
+        onPress: () => openStageScreen('ContractReview'),
+      }
+    }
+    return {
+      label: t('contract.footer.summary'),
+      onPress: () => navigation.navigate('ContractSummary', { contractId }, { pop: true }),
+    }
+  }
+
+  // One row at every label length, because the footer stays above the keyboard.
+  return (
+    <View style={styles.row}>
+      <Button
+        variant="outline"
+        icon={width >= PREVIEW_ICON_MIN_WIDTH ? 'file-eye-outline' : undefined}
+        label={t('contract.footer.preview')}
+        onPress={() => openStageScreen('ContractPreview')}
+        style={styles.secondary}
+      />
+      <Button style={styles.primary} {...getPrimaryAction()} />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 12 },
+  secondary: { maxWidth: '45%', paddingHorizontal: 12 },
+  primary: { flex: 1, paddingHorizontal: 6, paddingVertical: 4 },
+})
+
+export default EditorFooter
