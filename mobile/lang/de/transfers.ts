@@ -1,1 +1,67 @@
-export default {}
+export default {
+  action: 'Servicehistorie übertragen',
+  shortAction: 'Übertragen',
+  actionHint: 'Der Käufer bekommt eine Kopie',
+  code: 'Übertragungscode',
+  validUntil: 'Gilt einmal, bis {{date}}',
+  revoke: 'Widerrufen',
+  revokeTitle: 'Übertragung widerrufen?',
+  revokeMessage: 'Der Code {{transferCode}} kann danach nicht mehr verwendet werden.',
+  revoked: 'Übertragung widerrufen',
+  send: {
+    title: 'Historie übertragen',
+    chooseVehicle: 'Welches Fahrzeug hast du verkauft?',
+    noVehicleTitle: 'Deine Garage ist leer',
+    noVehicleMessage: 'Lege das Fahrzeug und seine Einträge an, bevor du sie überträgst.',
+    noEntriesMessage: 'Lege mindestens einen Eintrag an, bevor du die Historie überträgst.',
+    contents: 'Das bekommt der Käufer',
+    contentsHint: 'Dein Serviceheft bleibt bei dir. Termine werden nicht übertragen.',
+    choiceRequired: 'Entscheide, ob Kosten und Belege mitgehen.',
+    method: 'Weg zum Käufer',
+    ownCode: 'Eigener Code',
+    ownCodeHint: 'Du bekommst einen Code, den der Käufer in seiner Garage einlöst.',
+    buyerCode: 'Code des Käufers',
+    buyerCodeHint: 'Der Käufer zeigt ihn dir unter „Servicehistorie empfangen“.',
+    buyerCodeIncomplete: 'Gib alle 8 Zeichen des Codes ein.',
+    createCode: 'Code erstellen',
+    sendToBuyer: 'An Käufer senden',
+    unsyncedChanges:
+      'Änderungen an diesem Fahrzeug sind noch nicht gesendet. Du kannst übertragen, sobald sie gespeichert sind.',
+    openTransfers: 'Offene Übertragungen',
+    withCosts: 'mit Kosten und Belegen',
+    withoutCosts: 'ohne Kosten und Belege',
+    codeInstruction:
+      'Der Käufer tippt in seiner Garage auf „Servicehistorie empfangen“ und scannt den Code. Er erhält den Stand von jetzt, auch wenn du das Fahrzeug danach löschst.',
+    shareText:
+      'Hier ist die Servicehistorie für {{vehicle}}. Löse in der App Handschlag den Code {{transferCode}} ein, er gilt bis {{date}}: {{link}}',
+    waitingTitle: 'Historie gesendet',
+    waitingMessage: 'Der Käufer kann sie bis {{date}} in seine Garage übernehmen.',
+    receivedTitle: 'Beim Käufer angekommen',
+    receivedMessage: 'Der Käufer hat jetzt seine eigene Kopie. Dein Serviceheft bleibt bei dir.',
+  },
+  receive: {
+    title: 'Servicehistorie empfangen',
+    rowHint: 'Auto gekauft? Übernimm sein Serviceheft',
+    waitingTitle: 'Eine Servicehistorie wartet auf dich',
+    instruction:
+      'Gib den Code des Verkäufers ein oder scanne ihn. Das Fahrzeug und seine Einträge kommen kostenlos in deine Garage.',
+    showOwnCode: 'Eigenen Code zeigen',
+    showOwnCodeHint: 'Der Verkäufer gibt ihn bei sich ein',
+    contents: 'Das bekommst du',
+    accept: 'In Garage übernehmen',
+    mergeQuestion: 'Dieses Fahrzeug steht schon als „{{vehicle}}“ in deiner Garage.',
+    merge: 'Zusammenführen',
+    mergeHint: 'Die Einträge kommen zu deinen eigenen dazu.',
+    keepSeparate: 'Getrennt anlegen',
+    keepSeparateHint: 'Das Fahrzeug steht danach zweimal in deiner Garage.',
+    received: 'Servicehistorie übernommen',
+  },
+  request: {
+    title: 'Dein Empfangscode',
+    instruction:
+      'Der Verkäufer öffnet bei seinem Fahrzeug „Servicehistorie übertragen“ und wählt „Code des Käufers“.',
+    waiting: 'Wartet auf den Verkäufer',
+    shareText:
+      'Bitte sende mir die Servicehistorie in der App Handschlag. Mein Code ist {{transferCode}}, er gilt bis {{date}}: {{link}}',
+  },
+}
