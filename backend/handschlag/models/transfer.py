@@ -8,6 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from handschlag.clock import get_current_time
 from handschlag.models.base import Record
+from handschlag.models.contract import Contract
 from handschlag.models.user import User
 from handschlag.models.vehicle import Vehicle
 
@@ -37,7 +38,7 @@ class HistoryTransfer(Record):
         ForeignKey(Vehicle.id, ondelete="SET NULL"), index=True
     )
     contract_id: Mapped[UUID | None] = mapped_column(
-        ForeignKey("contracts.id", ondelete="SET NULL"), index=True
+        ForeignKey(Contract.id, ondelete="SET NULL"), index=True
     )
     # A `HistorySummary`.
     summary: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))

@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from handschlag.clock import get_current_time
 from handschlag.context import AppContext
-from handschlag.errors import ConflictError, NotFoundError
+from handschlag.errors import ConflictError, ForbiddenError, NotFoundError
 from handschlag.lang import transfers as messages
 from handschlag.models.transfer import HistoryTransfer
 from handschlag.models.user import User
@@ -22,6 +22,8 @@ from handschlag.schemas.transfer import (
     TransferResponse,
 )
 from handschlag.services.codes import generate_code
+from handschlag.services.contracts.access import lock_contract
+from handschlag.services.contracts.state import get_counterparty_id, get_own_role
 from handschlag.services.history_snapshots import (
     deliver_snapshot,
     schedule_snapshot_cleanup,
@@ -132,6 +134,16 @@ async def answer_request(
     if await find_matching_vehicle_id(session, buyer_id, vehicle.vin) is None:
         await deliver_snapshot(context, session, transfer, buyer_id, merge_vehicle=None)
     return transfer
+
+
+async def get_contract_buyer_id(session: AsyncSession, seller: User, contract_id: UUID) -> UUID:
+    contract = await lock_contract(session, contract_id, seller.id)
+    if get_own_role(contract, seller.id) != "seller":
+        raise ForbiddenError(messages.CONTRACT_SELLER_REQUIRED)
+    buyer_id = get_counterparty_id(contract, seller.id)
+    if contract.status != "completed" or buyer_id is None:
+        raise ConflictError(messages.CONTRACT_BUYER_UNAVAILABLE)
+    return buyer_id
 
 
 async def create_transfer(
