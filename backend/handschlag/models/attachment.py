@@ -32,10 +32,14 @@ class Attachment(StoredFile):
     )
 
     # The entry that lists the receipt or photo.
-    service_entry_id: Mapped[UUID | None] = mapped_column(ForeignKey("service_entries.id", ondelete="CASCADE"), index=True)
+    service_entry_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("service_entries.id", ondelete="CASCADE"), index=True
+    )
 
     # The transfer whose snapshot holds this copy.
-    transfer_id: Mapped[UUID | None] = mapped_column(ForeignKey("history_transfers.id", ondelete="CASCADE"), index=True)
+    transfer_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("history_transfers.id", ondelete="CASCADE"), index=True
+    )
 
 
 PARENT_COLUMNS = (Attachment.check_id, Attachment.service_entry_id, Attachment.transfer_id)

@@ -25,7 +25,7 @@ async def take_snapshot(
     vehicle: Vehicle,
     include_costs_and_receipts: bool,
 ) -> None:
-    """Store the present history of `vehicle` in the flushed `transfer`, with copies of its files."""
+    """Store the history of `vehicle` in the flushed `transfer`, with copies of its files."""
     # The lock keeps the cleanup of a concurrent delete from removing a file before it is copied.
     await lock_user_files(session, vehicle.owner_id)
     is_of_vehicle = ServiceEntry.vehicle_id == vehicle.id

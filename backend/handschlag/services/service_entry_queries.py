@@ -20,7 +20,11 @@ from handschlag.services.pagination import PageRequest, apply_page, encode_curso
 from handschlag.services.service_entries import select_service_entries
 
 ATTACHMENT_OBJECT = func.json_build_object(
-    *(part for name in AttachmentResponse.model_fields for part in (name, getattr(Attachment, name)))
+    *(
+        part
+        for name in AttachmentResponse.model_fields
+        for part in (name, getattr(Attachment, name))
+    )
 )
 ATTACHMENT_LIST = func.json_agg(aggregate_order_by(ATTACHMENT_OBJECT, Attachment.position))
 

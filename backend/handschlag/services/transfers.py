@@ -123,7 +123,8 @@ async def answer_request(
     if transfer.status != "requested":
         summary = HistorySummary.model_validate(transfer.summary)
         is_repeat = (
-            transfer.vehicle_id == vehicle.id and summary.include_costs_and_receipts == include_costs
+            transfer.vehicle_id == vehicle.id
+            and summary.include_costs_and_receipts == include_costs
         )
         if not is_repeat:
             raise ConflictError(messages.TRANSFER_CODE_USED)
