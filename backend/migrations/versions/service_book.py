@@ -5,7 +5,7 @@ from alembic import op
 from sqlalchemy.dialects import postgresql
 
 revision = "service_book"
-down_revision = "checks"
+down_revision = "billing"
 
 
 def upgrade() -> None:
