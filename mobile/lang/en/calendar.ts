@@ -22,7 +22,7 @@ export default {
     tomorrow: 'tomorrow',
     inDays: 'in {{count}} days',
     overdue: 'overdue',
-    overdueDays_one: '{{count}} day overdue',
+    overdueDays_one: 'due yesterday',
     overdueDays_other: '{{count}} days overdue',
   },
   empty: {
