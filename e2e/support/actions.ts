@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test'
 
 import { API_URL } from './environment'
 
-const API_PATTERN = `${API_URL}/**`
+// A phone prints without a connection, so the route that stands in for its printer stays reachable.
+const API_PATTERN = new RegExp(`^${API_URL}/(?!dev/print)`)
 
 export const pressButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true }).click()

@@ -3,6 +3,7 @@ import { useReminders } from '@/hooks/useReminders'
 
 /** Work that runs for as long as a user is signed in, whichever screen is open. */
 const SignedInEffects = () => {
+  useFileCleanup()
   useReminders()
   useBillingSync()
   return null

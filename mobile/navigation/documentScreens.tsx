@@ -1,3 +1,12 @@
-export type DocumentParamList = Record<never, never>
+import { Stack } from '@/navigation/stack'
+import DocumentViewerScreen from '@/screens/documents/DocumentViewerScreen'
 
-export const documentScreens = <></>
+export type DocumentParamList = {
+  DocumentViewer: { documentId: string }
+}
+
+export const documentScreens = (
+  <>
+    <Stack.Screen name="DocumentViewer" component={DocumentViewerScreen} />
+  </>
+)

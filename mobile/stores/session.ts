@@ -86,10 +86,11 @@ export const endSession = async (reason: SessionEndReason): Promise<void> => {
   }
   useSession.setState({ ...SIGNED_OUT, hasExpired: reason === 'expiry' })
   await Promise.all([
+    // The listeners start first, so that they can still read the user's stores.
+    ...sessionEndListeners.map((listener) => listener(reason, user.id)),
     clearUserStores(user.id, reason === 'expiry'),
     AsyncStorage.multiRemove([USER_KEY, GUEST_KEY]),
     getDevice().secureStorage.removeItem(TOKEN_KEY),
-    ...sessionEndListeners.map((listener) => listener(reason, user.id)),
   ])
   flushQueue()
 }

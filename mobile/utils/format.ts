@@ -24,6 +24,7 @@ const createNumberFormats = (options: Intl.NumberFormatOptions) => ({
   en: new Intl.NumberFormat('en-GB', options),
 })
 const INTEGER_FORMATS = createNumberFormats({ maximumFractionDigits: 0 })
+const DECIMAL_FORMATS = createNumberFormats({ maximumFractionDigits: 1 })
 const AMOUNT_FORMATS = createNumberFormats({ style: 'currency', currency: 'EUR' })
 const WHOLE_AMOUNT_FORMATS = createNumberFormats({
   style: 'currency',
@@ -54,6 +55,12 @@ export const formatAmount = (cents: number, locale: Locale = getLocale()): strin
 /** Omits the decimals of a whole amount, for prices in lists. */
 export const formatShortAmount = (cents: number, locale: Locale = getLocale()): string =>
   (cents % 100 === 0 ? WHOLE_AMOUNT_FORMATS : AMOUNT_FORMATS)[locale].format(cents / 100)
+
+/** Uses decimal units, as the phones' file managers do. */
+export const formatFileSize = (sizeBytes: number, locale: Locale = getLocale()): string =>
+  sizeBytes < 999_500
+    ? `${formatInteger(Math.max(1, sizeBytes / 1000), locale)}\u00a0kB`
+    : `${DECIMAL_FORMATS[locale].format(sizeBytes / 1_000_000)}\u00a0MB`
 
 /** Joins the parts that are present: "VW Golf · 84.200 km". */
 export const joinDetails = (...parts: (string | null | undefined | false)[]): string =>

@@ -1,3 +1,7 @@
 import type { DocumentPicker } from '@/device/documentPicker'
 
-export const documentPickerStandIn: DocumentPicker = {}
+import { chooseFiles } from './fileInput'
+
+export const documentPickerStandIn: DocumentPicker = {
+  pickFiles: () => chooseFiles('application/pdf,image/*', true),
+}

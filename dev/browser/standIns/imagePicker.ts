@@ -1,3 +1,9 @@
 import type { ImagePicker } from '@/device/imagePicker'
 
-export const imagePickerStandIn: ImagePicker = {}
+import { isPermissionDenied } from '../permissions'
+import { chooseFiles } from './fileInput'
+
+export const imagePickerStandIn: ImagePicker = {
+  takePhoto: async () => (isPermissionDenied('camera') ? 'denied' : chooseFiles('image/*', false)),
+  pickImages: async () => (isPermissionDenied('gallery') ? 'denied' : chooseFiles('image/*', true)),
+}

@@ -1,1 +1,28 @@
-export default {}
+export default {
+  kinds: { photo: 'Foto', receipt: 'Beleg' },
+  add: { photo: 'Foto hinzufügen', receipt: 'Beleg hinzufügen' },
+  sources: { camera: 'Foto aufnehmen', gallery: 'Aus der Galerie', file: 'PDF oder Bilddatei' },
+  count: '{{current}} von {{total}}',
+  page: 'Seite {{pageNumber}} von {{pageCount}}',
+  previous: 'Vorheriges',
+  next: 'Nächstes',
+  preparing: 'Wird vorbereitet …',
+  uploading: '{{name}} wird hochgeladen',
+  remove: '{{name}} entfernen',
+  removeTitle: { photo: 'Foto entfernen?', receipt: 'Beleg entfernen?' },
+  removeMessage: 'Was du in der App aufgenommen hast, liegt nicht in deiner Galerie.',
+  removeConfirm: 'Entfernen',
+  denied: {
+    camera: 'Handschlag darf die Kamera nicht nutzen. Erlaube den Zugriff, um Fotos aufzunehmen.',
+    gallery: 'Handschlag darf deine Fotos nicht sehen. Erlaube den Zugriff, um eines auszuwählen.',
+  },
+  errors: {
+    missing: 'Diese Datei ist nicht mehr verfügbar.',
+    storage: 'Die Datei ließ sich nicht auf dem Handy speichern. Gib Speicherplatz frei.',
+    tooLarge: 'Die Datei ist zu groß. Erlaubt sind höchstens {{maxMegabytes}} MB.',
+    tooMany_one: 'Es war nur noch Platz für die erste Datei.',
+    tooMany_other: 'Es war nur noch Platz für die ersten {{count}} Dateien.',
+    unreadableImage: 'Diese Datei ist kein lesbares Bild. Wähl eine andere.',
+    unreadablePdf: 'Dieses PDF ist beschädigt oder mit einem Passwort geschützt.',
+  },
+}

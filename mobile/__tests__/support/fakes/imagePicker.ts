@@ -1,1 +1,7 @@
-export const createFakeImagePicker = () => ({})
+import { createTemporaryFile } from '@/__tests__/support/fakes/files'
+
+/** Each source returns one image. */
+export const createFakeImagePicker = () => ({
+  takePhoto: jest.fn(async () => [{ uri: createTemporaryFile() }]),
+  pickImages: jest.fn(async () => [{ uri: createTemporaryFile() }]),
+})

@@ -1,1 +1,1 @@
-export const createFakeSharing = () => ({})
+export const createFakeSharing = () => ({ sharePdf: jest.fn(async () => {}) })

@@ -1,3 +1,0 @@
-import type { PdfViewer } from '@/device/pdfViewer'
-
-export const pdfViewerStandIn: PdfViewer = {}

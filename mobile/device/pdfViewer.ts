@@ -1,3 +1,0 @@
-export type PdfViewer = object
-
-export const nativePdfViewer: PdfViewer = {}

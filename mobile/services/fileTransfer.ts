@@ -1,0 +1,84 @@
+import type { TransferRequest } from '@/device/files'
+import { getDevice } from '@/device/registry'
+import i18n from '@/lang/i18n'
+import {
+  createResponseError,
+  getApiConfiguration,
+  getRequestHeaders,
+  REQUEST_TIMEOUT_MS,
+} from '@/services/apiClient'
+import { ApiError, createNetworkError } from '@/services/ApiError'
+
+export type ProgressListener = TransferRequest['onProgress']
+
+/** Runs `transfer` with the session's headers, and aborts it after 15 s without progress. */
+const runTransfer = async <TResponse extends { status: number }>(
+  path: string,
+  transfer: (request: TransferRequest) => Promise<TResponse>,
+  onProgress?: ProgressListener,
+): Promise<TResponse> => {
+  const { apiUrl, getToken, onUnauthorized } = getApiConfiguration()
+  const token = getToken()
+  const controller = new AbortController()
+  const startTimer = () => setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS)
+  let timer = startTimer()
+
+  const response = await transfer({
+    url: apiUrl + path,
+    headers: getRequestHeaders(),
+    signal: controller.signal,
+    onProgress: (progress) => {
+      clearTimeout(timer)
+      timer = startTimer()
+      onProgress?.(progress)
+    },
+  }).catch(() => null)
+  clearTimeout(timer)
+
+  // A response that outlives its session must not reach the next user's files.
+  if (!response || token !== getToken()) {
+    throw createNetworkError()
+  }
+  if (response.status === 401) {
+    onUnauthorized()
+  }
+  return response
+}
+
+const parseJson = (text: string): unknown => {
+  try {
+    return JSON.parse(text)
+  } catch {
+    return null
+  }
+}
+
+export const uploadFile = async <TResult>(
+  path: string,
+  uri: string,
+  fields: Record<string, string>,
+  onProgress?: ProgressListener,
+): Promise<TResult> => {
+  const { status, body } = await runTransfer(
+    path,
+    (request) => getDevice().files.upload(uri, fields, request),
+    onProgress,
+  )
+  const result = parseJson(body)
+  // A captive portal answers 200 with a web page, which must not acknowledge the upload.
+  if (status >= 300 || result === null) {
+    throw createResponseError(status, result)
+  }
+  return result as TResult
+}
+
+/** Resolves to the URI of a temporary file. */
+export const downloadFile = async (path: string): Promise<string> => {
+  const { status, uri } = await runTransfer(path, getDevice().files.download)
+  if (uri !== null) {
+    return uri
+  }
+  throw status === 404
+    ? new ApiError(status, { errorCode: 'notFound', message: i18n.t('files.errors.missing') })
+    : createNetworkError()
+}
