@@ -2,7 +2,7 @@ import asyncio
 import secrets
 import socket
 from concurrent.futures import ThreadPoolExecutor
-from contextlib import ExitStack, contextmanager
+from contextlib import ExitStack, asynccontextmanager, contextmanager
 from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID, uuid4
@@ -90,11 +90,16 @@ def receipt_verifier():
 
 
 @pytest.fixture
-async def app(settings, mailer, receipt_verifier):
+def socket_manager():
+    return socketio.AsyncManager()
+
+
+@pytest.fixture
+async def app(settings, mailer, socket_manager, receipt_verifier):
     app = create_app(
         settings,
         mailer=mailer,
-        socket_manager=socketio.AsyncManager(),
+        socket_manager=socket_manager,
         rate_limit_storage=MemoryStorage(),
         receipt_verifier=receipt_verifier,
     )
@@ -149,8 +154,8 @@ def record_statements(context):
     return record
 
 
-@pytest.fixture
-async def server_url(app):
+@asynccontextmanager
+async def serve_app(app):
     """Serves `app` on a loopback port, for clients that need a real socket."""
     listener = socket.create_server(("127.0.0.1", 0))
     server = uvicorn.Server(uvicorn.Config(app, log_level="warning", lifespan="off"))
@@ -161,13 +166,19 @@ async def server_url(app):
 
 
 @pytest.fixture
+async def server_url(app):
+    async with serve_app(app) as url:
+        yield url
+
+
+@pytest.fixture
 async def connect_socket(server_url):
     clients = []
 
-    async def connect(token):
+    async def connect(token, url=server_url, **handshake):
         client = socketio.AsyncClient(reconnection=False)
         clients.append(client)
-        await client.connect(server_url, auth={"token": token}, transports=["websocket"])
+        await client.connect(url, auth={"token": token, **handshake}, transports=["websocket"])
         return client
 
     yield connect

@@ -21,6 +21,12 @@ SALE = Clause(
     "Tätigkeit.",
     "The seller sells this used vehicle to the buyer as a private person, not as a business.",
 )
+NOT_A_PRIVATE_SALE = Clause(
+    "clause.sale",
+    "Der Verkäufer hat angegeben, nicht als Privatperson zu verkaufen. Diese Vorlage ist für "
+    "einen solchen Verkauf nicht geeignet.",
+    "The seller has stated that this is not a private sale. This template does not fit it.",
+)
 RENTED_BATTERY = Clause(
     "clause.rentedBattery",
     "Die Antriebsbatterie gehört ihrem Vermieter und wird nicht mitverkauft. Die Übernahme des "

@@ -68,6 +68,9 @@ HANDOVER_NOTE_KEYS: list[ContractFieldKey] = ["handover.sellerNotes", "handover.
 
 def build_vehicle_items(values: FieldValues) -> list[Item]:
     items: list[Item] = [clauses.SALE, *build_rows(values, VEHICLE_KEYS)]
+    if values.get("seller.isPrivateSale") == "no":
+        # Such a draft cannot be signed in the app, but it can be printed.
+        items[0] = clauses.NOT_A_PRIVATE_SALE
     if (
         values.get("vehicle.fuelType") == "electric"
         and values.get("vehicle.batteryOwnership") == "rented"

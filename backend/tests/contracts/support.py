@@ -1,0 +1,191 @@
+"""A party's view of one contract, and complete sample values."""
+
+import asyncio
+from collections import defaultdict
+from dataclasses import dataclass
+from uuid import UUID, uuid4
+
+from sqlalchemy import delete
+
+from handschlag.clock import get_current_time
+from handschlag.content.contracts.catalogue import FIELD_BY_KEY
+from handschlag.context import AppContext
+from handschlag.database import open_transaction
+from handschlag.models.user import User
+from handschlag.schemas.contracts.events import FieldUpdateRequest
+from handschlag.services.contracts.changes import begin_change
+from handschlag.services.contracts.fields import update_field
+from handschlag.services.contracts.lifecycle import release_user_contracts
+from tests.conftest import Account
+
+EVENT_TIMEOUT_SECONDS = 10
+STROKES = [[[10, 10], [160, 110], [310, 40]]]
+
+PURCHASE_VALUES = {
+    "seller.firstName": "Şeyma",
+    "seller.lastName": "Yıldız",
+    "seller.street": "Ahornweg 2",
+    "seller.postalCode": "04109",
+    "seller.city": "Leipzig",
+    "seller.dateOfBirth": "1981-02-17",
+    "seller.isPrivateSale": "yes",
+    "seller.isRegisteredKeeper": "yes",
+    "buyer.firstName": "Łucja",
+    "buyer.lastName": "Żak",
+    "buyer.street": "Hafenstraße 9",
+    "buyer.postalCode": "18055",
+    "buyer.city": "Rostock",
+    "buyer.dateOfBirth": "1992-08-30",
+    "vehicle.make": "Volkswagen",
+    "vehicle.model": "Polo",
+    "vehicle.vin": " wvwzzz1kz aw123456 ",
+    "vehicle.isRegistered": "yes",
+    "vehicle.plate": "L-SY 81",
+    "vehicle.registrationCertificateNumber": "AB123456",
+    "vehicle.firstRegistrationMonth": "2018-06",
+    "vehicle.nextInspectionMonth": "2096-02",
+    "vehicle.odometerKm": "80.000",
+    "vehicle.mileageAccuracy": "asShown",
+    "payment.price": "12,500",
+    "payment.method": "cash",
+    "condition.isSoleOwner": "yes",
+    "condition.hadAccidentDuringOwnership": "no",
+    "condition.hasKnownDefects": "no",
+    "condition.hadAccidentBeforeOwnership": "unknown",
+    "condition.hadOtherDamage": "no",
+    "condition.hasOriginalEngine": "yes",
+    "condition.hadCommercialUse": "no",
+    "condition.isImport": "no",
+    "condition.keeperCount": "2",
+}
+HANDOVER_VALUES = {
+    "handover.handedOverAt": "2027-01-13T17:30",
+    "handover.odometerKm": "80.040",
+    "handover.receivedAmount": "12500",
+    "handover.keyCount": "2",
+    "handover.receivedDocuments": "serviceBook,registrationPart1,registrationPart2",
+}
+COMPLETE_VALUES = PURCHASE_VALUES | HANDOVER_VALUES | {"agreements.handoverTiming": "now"}
+LATER_HANDOVER_VALUES = PURCHASE_VALUES | {
+    "payment.deposit": "500",
+    "agreements.handoverTiming": "later",
+    "agreements.plannedHandoverDate": "2027-01-13",
+}
+
+
+@dataclass
+class Party:
+    context: AppContext
+    account: Account
+    contract_id: str
+    role: str
+
+    async def request(self, method, path="", **options):
+        url = f"/contracts/{self.contract_id}{path}"
+        return await self.account.client.request(method, url, **options)
+
+    async def read(self, path="", **query):
+        return (await self.request("GET", path, params=query)).raise_for_status().json()
+
+    async def read_state(self):
+        """Return the contract without the one property that changes by itself."""
+        return await self.read() | {"serverTime": None}
+
+    async def create_invite_code(self):
+        return (await self.request("POST", "/invite")).raise_for_status().json()["inviteCode"]
+
+    async def edit(self, values):
+        """Call the service behind `field:update`, which raises ApiError on a refusal."""
+        async with open_transaction(self.context.engine) as session:
+            change = await begin_change(
+                self.context, session, UUID(self.contract_id), self.account.user_id
+            )
+            for key, value in values.items():
+                payload = build_update(self.contract_id, key, value)
+                await update_field(change, FieldUpdateRequest.model_validate(payload))
+
+    async def sign(self, stage="purchase", **overrides):
+        if "contentHash" not in overrides:
+            overrides["contentHash"] = (await self.read("/content", stage=stage))["contentHash"]
+        body = {"stage": stage, "role": self.role, "strokes": STROKES} | overrides
+        return await self.request("POST", "/signatures", json=body)
+
+    async def delete_account(self):
+        async with open_transaction(self.context.engine) as session:
+            await release_user_contracts(self.context, session, self.account.user_id)
+            await session.execute(delete(User).where(User.id == self.account.user_id))
+
+
+class Peer:
+    """A socket that queues the events it receives."""
+
+    def __init__(self, socket, contract_id):
+        self.socket = socket
+        self.contract_id = contract_id
+        self.queues = defaultdict(asyncio.Queue)
+        socket.on("*", lambda event_name, payload: self.queues[event_name].put_nowait(payload))
+
+    async def call(self, event_name, **payload):
+        return await self.socket.call(
+            event_name, {"contractId": self.contract_id} | payload, timeout=EVENT_TIMEOUT_SECONDS
+        )
+
+    async def update(self, key, value, updated_at=None):
+        return await self.call(
+            "field:update", **build_update(self.contract_id, key, value, updated_at)
+        )
+
+    async def wait_for_event(self, event_name, predicate=lambda _payload: True):
+        async with asyncio.timeout(EVENT_TIMEOUT_SECONDS):
+            while not predicate(payload := await self.queues[event_name].get()):
+                pass
+        return payload
+
+
+def build_update(contract_id, key, value, updated_at=None):
+    timestamp = (updated_at or get_current_time()).isoformat()
+    return {"contractId": contract_id, "fieldKey": key, "value": value, "updatedAt": timestamp}
+
+
+async def post_contract(account, **overrides):
+    body = {"id": str(uuid4()), "hostRole": "seller", "mode": "live"} | overrides
+    return await account.client.post("/contracts", json=body)
+
+
+async def create_host(context, account, **overrides):
+    contract = (await post_contract(account, **overrides)).raise_for_status().json()
+    return Party(context, account, contract["id"], contract["hostRole"])
+
+
+async def post_join(account, invite_code):
+    return await account.client.post("/contracts/join", json={"inviteCode": invite_code})
+
+
+async def add_guest(host, account):
+    contract = (await post_join(account, await host.create_invite_code())).raise_for_status().json()
+    return Party(host.context, account, host.contract_id, contract["ownRole"])
+
+
+async def fill_fields(values, *parties):
+    for party in parties:
+        await party.edit(
+            {key: value for key, value in values.items() if FIELD_BY_KEY[key].role == party.role}
+        )
+
+
+async def sign_all(*parties, stage="purchase"):
+    for party in parties:
+        (await party.sign(stage)).raise_for_status()
+
+
+def get_error(response):
+    return response.status_code, response.json()["errorCode"]
+
+
+def get_texts(content):
+    """Return the text of every block by key."""
+    return {
+        block["key"]: block["text"]
+        for group in content["parties"] + content["sections"]
+        for block in group["blocks"]
+    }

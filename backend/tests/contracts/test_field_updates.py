@@ -1,0 +1,245 @@
+import asyncio
+from datetime import datetime, timedelta
+
+import pytest
+from hypothesis import given, settings
+from hypothesis import strategies as st
+from sqlalchemy import text
+
+from handschlag.clock import get_current_time
+from handschlag.openapi import build_openapi_document
+from tests.contracts.support import EVENT_TIMEOUT_SECONDS, build_update
+
+SOCKET_EVENTS = ["contract:join", "contract:leave", "field:update", "presence"]
+JSON_VALUES = st.recursive(
+    st.none() | st.booleans() | st.integers(-(2**53), 2**53) | st.text(max_size=20),
+    lambda children: (
+        st.lists(children, max_size=3) | st.dictionaries(st.text(max_size=5), children, max_size=3)
+    ),
+    max_leaves=5,
+)
+
+
+async def test_update_reaches_the_other_party(seller, buyer, connect_peer):
+    seller_peer, buyer_peer = await connect_peer(seller), await connect_peer(buyer)
+
+    acknowledgement = await buyer_peer.update("buyer.lastName", "Müller & Söhne <GmbH>")
+
+    event = await seller_peer.wait_for_event("field:updated")
+    assert acknowledgement == {"ok": True, **event}
+    assert (event["fieldKey"], event["value"]) == ("buyer.lastName", "Müller & Söhne <GmbH>")
+    assert "buyer.lastName" not in event["missingFieldKeys"]
+
+
+async def test_each_party_receives_its_own_language(seller, buyer, connect_peer):
+    seller_peer, buyer_peer = await connect_peer(seller, locale="de"), await connect_peer(buyer)
+
+    acknowledgement = await seller_peer.update("payment.price", "900")
+
+    event = await buyer_peer.wait_for_event("field:updated")
+    assert acknowledgement["displayValue"] == "900,00 € · neunhundert Euro"
+    assert event["displayValue"] == "€900.00 · nine hundred euros"
+
+
+async def test_invalid_value_syncs_with_its_error(seller, connect_peer):
+    peer = await connect_peer(seller)
+
+    acknowledgement = await peer.update("payment.price", "ca. 500")
+
+    assert (acknowledgement["ok"], acknowledgement["value"]) == (True, "ca. 500")
+    assert acknowledgement["fieldError"].startswith("Enter an amount")
+
+
+async def test_lower_price_reports_the_deposits_error(seller, connect_peer):
+    await seller.edit({"payment.price": "5000", "payment.deposit": "500"})
+    peer = await connect_peer(seller)
+
+    acknowledgement = await peer.update("payment.price", "400")
+
+    assert list(acknowledgement["fieldErrors"]) == ["payment.deposit"]
+
+
+async def test_update_of_the_other_role_is_refused(seller, buyer, connect_peer):
+    peer = await connect_peer(buyer, locale="de")
+    state_before = await seller.read_state()
+
+    acknowledgement = await peer.update("payment.price", "1")
+
+    assert acknowledgement == {
+        "ok": False,
+        "errorCode": "wrongRole",
+        "message": "Das kann nur die andere Seite ausfüllen oder unterschreiben.",
+    }
+    assert await seller.read_state() == state_before
+
+
+async def test_update_by_a_stranger_is_refused(seller, stranger, connect_peer):
+    peer = await connect_peer(stranger)
+    state_before = await seller.read_state()
+
+    acknowledgement = await peer.update("buyer.lastName", "Fremd")
+
+    assert acknowledgement["errorCode"] == "notFound"
+    assert await seller.read_state() == state_before
+
+
+async def test_update_after_completion_is_refused(seller, completed_contract, connect_peer):
+    peer = await connect_peer(seller)
+    state_before = await seller.read_state()
+
+    acknowledgement = await peer.update("payment.price", "13.000")
+
+    assert acknowledgement["errorCode"] == "stageLocked"
+    assert await seller.read_state() == state_before
+
+
+async def test_retry_of_a_signed_value_succeeds(seller, completed_contract, connect_peer):
+    peer = await connect_peer(seller)
+
+    assert (await peer.update("payment.price", "12,500"))["ok"] is True
+
+
+async def test_older_write_loses(seller, connect_peer):
+    peer, now = await connect_peer(seller), get_current_time()
+    await peer.update("vehicle.make", "Opel", now)
+
+    acknowledgement = await peer.update("vehicle.make", "Audi", now - timedelta(seconds=1))
+
+    assert (acknowledgement["ok"], acknowledgement["value"]) == (True, "Opel")
+
+
+async def test_future_timestamp_does_not_block_later_edits(seller, connect_peer):
+    peer = await connect_peer(seller)
+    future_update = await peer.update(
+        "vehicle.make", "Opel", get_current_time() + timedelta(days=1)
+    )
+
+    acknowledgement = await peer.update("vehicle.make", "Audi")
+
+    assert datetime.fromisoformat(future_update["updatedAt"]) <= get_current_time()
+    assert acknowledgement["value"] == "Audi"
+
+
+async def test_concurrent_updates_lose_no_field(seller, buyer, connect_peer):
+    peers = {"seller": await connect_peer(seller), "buyer": await connect_peer(buyer)}
+    keys = {f"{role}.{name}": role for name in ("firstName", "street", "city") for role in peers}
+
+    acknowledgements = await asyncio.gather(
+        *(peers[role].update(key, key) for key, role in keys.items())
+    )
+
+    assert len({acknowledgement["revision"] for acknowledgement in acknowledgements}) == len(keys)
+    assert set(keys) <= set((await seller.read())["fields"])
+
+
+async def test_update_needs_two_statements(
+    seller, filled_contract, connect_peer, record_statements
+):
+    peer = await connect_peer(seller)
+
+    with record_statements() as statements:
+        await peer.update("payment.price", "13.000")
+
+    assert len(statements) == 2
+
+
+async def test_update_after_a_signature_emits_signatures_cleared(
+    seller, buyer, filled_contract, connect_peer
+):
+    await buyer.sign()
+    peer = await connect_peer(buyer)
+
+    await seller.edit({"payment.price": "13.000"})
+
+    assert (await peer.wait_for_event("signatures:cleared"))["stage"] == "purchase"
+
+
+async def test_signature_emits_status_changed(seller, buyer, filled_contract, connect_peer):
+    peer = await connect_peer(seller)
+
+    contract = (await buyer.sign()).json()
+
+    assert await peer.wait_for_event("status:changed") == {
+        "contractId": contract["id"],
+        "revision": contract["revision"],
+        "status": "signing",
+        "reason": "signed",
+        "role": "buyer",
+    }
+
+
+@pytest.mark.parametrize(
+    ("key", "max_length"), [("vehicle.make", 200), ("vehicle.accessories", 10_000)]
+)
+async def test_text_above_the_limit_is_refused(seller, connect_peer, key, max_length):
+    peer = await connect_peer(seller)
+
+    at_limit, above_limit = (
+        await peer.update(key, "x" * max_length),
+        await peer.update(key, "x" * (max_length + 1)),
+    )
+
+    assert at_limit["ok"] is True
+    assert above_limit["message"] == f"Use at most {max_length} characters."
+
+
+@pytest.mark.parametrize(
+    "overrides",
+    [
+        {"fieldKey": "payment.tip"},
+        {"value": 12500},
+        {"value": "a\x00b"},
+        {"value": "\ud83d"},
+        {"updatedAt": "2027-01-10T12:00:00"},
+        {"updatedAt": "yesterday"},
+        {"contractId": "1"},
+    ],
+    ids=ascii,
+)
+async def test_malformed_update_is_refused(seller, connect_peer, overrides):
+    peer = await connect_peer(seller)
+    payload = build_update(seller.contract_id, "vehicle.make", "Opel") | overrides
+
+    assert (await peer.call("field:update", **payload))["errorCode"] == "valueInvalid"
+
+
+async def test_arbitrary_payload_gets_an_error_acknowledgement(seller, connect_peer):
+    peer, loop = await connect_peer(seller), asyncio.get_running_loop()
+
+    @settings(max_examples=150)
+    @given(
+        st.sampled_from(SOCKET_EVENTS), st.lists(JSON_VALUES | st.binary(max_size=5), max_size=2)
+    )
+    def check_payload(event_name, arguments):
+        call = peer.socket.call(event_name, tuple(arguments), timeout=EVENT_TIMEOUT_SECONDS)
+        acknowledgement = asyncio.run_coroutine_threadsafe(call, loop).result()
+        assert acknowledgement["errorCode"] in ("valueInvalid", "valueRequired")
+
+    await asyncio.to_thread(check_payload)
+
+
+async def test_lost_database_connection_asks_for_a_retry(context, seller, connect_peer):
+    peer = await connect_peer(seller)
+    async with context.engine.connect() as connection:
+        # Holding this connection makes the next one a different one, which is then terminated.
+        await peer.update("vehicle.make", "Opel")
+        await connection.execute(
+            text(
+                "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity "
+                "WHERE datname = current_database() AND pid <> pg_backend_pid()"
+            )
+        )
+
+        failure, retry = (
+            await peer.update("vehicle.make", "Audi"),
+            await peer.update("vehicle.make", "Audi"),
+        )
+
+    assert (failure["errorCode"], retry["value"]) == ("serviceUnavailable", "Audi")
+
+
+def test_socket_payloads_are_in_the_openapi_document():
+    schemas = build_openapi_document()["components"]["schemas"]
+
+    assert "updatedAt" in schemas["FieldUpdateRequest"]["required"]
+    assert "payment.price" in schemas["ContractFieldKey"]["enum"]
