@@ -63,9 +63,7 @@ export default {
     cancel: 'Korrigieren',
   },
   contents: {
-    vehicle: 'Fahrzeugdaten',
     entryDetails: 'Datum, Kilometerstand, Werkstatt und Arbeiten',
-    photoDetails: 'Aus allen Einträgen',
     costsAndReceipts: 'Kosten und Belege',
     excluded: 'Nicht enthalten',
     undecided: 'Noch nicht entschieden',
@@ -82,9 +80,8 @@ export default {
     printing: 'PDF wird erstellt',
     unreadableTitle: 'Nicht alles ist im PDF',
     unreadableMessage:
-      'Diese Anhänge sind verschlüsselt, beschädigt oder gerade nicht abrufbar. Das PDF nennt sie nur:\n\n{{names}}',
+      'Diese Anhänge sind verschlüsselt, beschädigt oder gerade nicht abrufbar. Das PDF nennt sie nur.',
     openPdf: 'PDF öffnen',
-    receiptName: 'Beleg zu „{{title}}“ vom {{date}}',
-    photoName: 'Foto zu „{{title}}“ vom {{date}}',
+    saved: 'Das PDF liegt jetzt unter Dokumente',
   },
 }

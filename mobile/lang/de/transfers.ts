@@ -3,7 +3,9 @@ export default {
   shortAction: 'Übertragen',
   actionHint: 'Der Käufer bekommt eine Kopie',
   code: 'Übertragungscode',
-  validUntil: 'Gilt einmal, bis {{date}}',
+  codeIncomplete: 'Gib alle 8 Zeichen des Codes ein.',
+  validUntil: 'gilt bis {{date}}',
+  revokeAction: 'Übertragung widerrufen',
   revoke: 'Widerrufen',
   revokeTitle: 'Übertragung widerrufen?',
   revokeMessage: 'Der Code {{transferCode}} kann danach nicht mehr verwendet werden.',
@@ -13,7 +15,6 @@ export default {
     chooseVehicle: 'Welches Fahrzeug hast du verkauft?',
     noVehicleTitle: 'Deine Garage ist leer',
     noVehicleMessage: 'Lege das Fahrzeug und seine Einträge an, bevor du sie überträgst.',
-    noEntriesMessage: 'Lege mindestens einen Eintrag an, bevor du die Historie überträgst.',
     contents: 'Das bekommt der Käufer',
     contentsHint: 'Dein Serviceheft bleibt bei dir. Termine werden nicht übertragen.',
     choiceRequired: 'Entscheide, ob Kosten und Belege mitgehen.',
@@ -22,18 +23,16 @@ export default {
     ownCodeHint: 'Du bekommst einen Code, den der Käufer in seiner Garage einlöst.',
     buyerCode: 'Code des Käufers',
     buyerCodeHint: 'Der Käufer zeigt ihn dir unter „Servicehistorie empfangen“.',
-    buyerCodeIncomplete: 'Gib alle 8 Zeichen des Codes ein.',
     createCode: 'Code erstellen',
     sendToBuyer: 'An Käufer senden',
     unsyncedChanges:
       'Änderungen an diesem Fahrzeug sind noch nicht gesendet. Du kannst übertragen, sobald sie gespeichert sind.',
     openTransfers: 'Offene Übertragungen',
-    withCosts: 'mit Kosten und Belegen',
-    withoutCosts: 'ohne Kosten und Belege',
     codeInstruction:
       'Der Käufer tippt in seiner Garage auf „Servicehistorie empfangen“ und scannt den Code. Er erhält den Stand von jetzt, auch wenn du das Fahrzeug danach löschst.',
-    shareText:
-      'Hier ist die Servicehistorie für {{vehicle}}. Löse in der App Handschlag den Code {{transferCode}} ein, er gilt bis {{date}}: {{link}}',
+    shareMessage: 'Hier ist die Servicehistorie für {{vehicle}} in der App Handschlag.',
+    endedTitle: 'Übertragung beendet',
+    endedMessage: 'Der Code ist abgelaufen oder wurde widerrufen. Du kannst einen neuen erstellen.',
     waitingTitle: 'Historie gesendet',
     waitingMessage: 'Der Käufer kann sie bis {{date}} in seine Garage übernehmen.',
     receivedTitle: 'Beim Käufer angekommen',
@@ -58,10 +57,8 @@ export default {
   },
   request: {
     title: 'Dein Empfangscode',
+    shareMessage: 'Bitte sende mir die Servicehistorie in der App Handschlag.',
     instruction:
       'Der Verkäufer öffnet bei seinem Fahrzeug „Servicehistorie übertragen“ und wählt „Code des Käufers“.',
-    waiting: 'Wartet auf den Verkäufer',
-    shareText:
-      'Bitte sende mir die Servicehistorie in der App Handschlag. Mein Code ist {{transferCode}}, er gilt bis {{date}}: {{link}}',
   },
 }

@@ -65,9 +65,7 @@ export default {
     cancel: 'Correct it',
   },
   contents: {
-    vehicle: 'Vehicle data',
     entryDetails: 'Date, mileage, workshop and work done',
-    photoDetails: 'From all entries',
     costsAndReceipts: 'Costs and receipts',
     excluded: 'Not included',
     undecided: 'Not decided yet',
@@ -84,9 +82,8 @@ export default {
     printing: 'Creating the PDF',
     unreadableTitle: 'Not everything is in the PDF',
     unreadableMessage:
-      'These attachments are encrypted, damaged or unavailable right now. The PDF only names them:\n\n{{names}}',
+      'These attachments are encrypted, damaged or unavailable right now. The PDF only names them.',
     openPdf: 'Open PDF',
-    receiptName: 'Receipt for “{{title}}” of {{date}}',
-    photoName: 'Photo for “{{title}}” of {{date}}',
+    saved: 'The PDF is now under Documents',
   },
 } satisfies typeof de

@@ -5,7 +5,9 @@ export default {
   shortAction: 'Transfer',
   actionHint: 'The buyer gets a copy',
   code: 'Transfer code',
-  validUntil: 'Works once, until {{date}}',
+  codeIncomplete: 'Enter all 8 characters of the code.',
+  validUntil: 'valid until {{date}}',
+  revokeAction: 'Revoke transfer',
   revoke: 'Revoke',
   revokeTitle: 'Revoke the transfer?',
   revokeMessage: 'The code {{transferCode}} will no longer work.',
@@ -15,7 +17,6 @@ export default {
     chooseVehicle: 'Which vehicle did you sell?',
     noVehicleTitle: 'Your garage is empty',
     noVehicleMessage: 'Add the vehicle and its entries before you transfer them.',
-    noEntriesMessage: 'Add at least one entry before you transfer the history.',
     contents: 'What the buyer gets',
     contentsHint: 'You keep your service book. Appointments are not transferred.',
     choiceRequired: 'Decide whether costs and receipts go along.',
@@ -24,18 +25,16 @@ export default {
     ownCodeHint: 'You get a code that the buyer redeems in their garage.',
     buyerCode: 'Buyer’s code',
     buyerCodeHint: 'The buyer shows it to you under “Receive service history”.',
-    buyerCodeIncomplete: 'Enter all 8 characters of the code.',
     createCode: 'Create code',
     sendToBuyer: 'Send to buyer',
     unsyncedChanges:
       'Changes to this vehicle have not been sent yet. You can transfer once they are saved.',
     openTransfers: 'Open transfers',
-    withCosts: 'with costs and receipts',
-    withoutCosts: 'without costs and receipts',
     codeInstruction:
       'The buyer taps “Receive service history” in their garage and scans the code. They get the history as it is now, even if you delete the vehicle afterwards.',
-    shareText:
-      'Here is the service history of the {{vehicle}}. Redeem the code {{transferCode}} in the Handschlag app by {{date}}: {{link}}',
+    shareMessage: 'Here is the service history of the {{vehicle}} in the Handschlag app.',
+    endedTitle: 'Transfer ended',
+    endedMessage: 'The code has expired or was revoked. You can create a new one.',
     waitingTitle: 'History sent',
     waitingMessage: 'The buyer can add it to their garage until {{date}}.',
     receivedTitle: 'The buyer has received it',
@@ -60,10 +59,8 @@ export default {
   },
   request: {
     title: 'Your receiving code',
+    shareMessage: 'Please send me the service history in the Handschlag app.',
     instruction:
       'The seller opens “Transfer service history” on their vehicle and chooses “Buyer’s code”.',
-    waiting: 'Waiting for the seller',
-    shareText:
-      'Please send me the service history in the Handschlag app. My code is {{transferCode}}, valid until {{date}}: {{link}}',
   },
 } satisfies typeof de

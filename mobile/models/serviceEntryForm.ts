@@ -1,0 +1,43 @@
+import { z } from 'zod'
+
+import i18n from '@/lang/i18n'
+import {
+  allowBlank,
+  amount,
+  MAX_MULTI_LINE_LENGTH,
+  mileage,
+  optionalText,
+  requiredText,
+} from '@/models/fields'
+import type { Attachment } from '@/services/attachmentService'
+import type { ServiceEntry } from '@/services/serviceEntryService'
+import { getToday } from '@/utils/dates'
+import { formatAmount, formatInteger } from '@/utils/format'
+
+export const MAX_ATTACHMENT_COUNT = 20
+
+export const serviceEntrySchema = z.object({
+  date: z.string().refine((date) => date <= getToday(), {
+    error: () => i18n.t('serviceBook.entry.futureDate'),
+  }),
+  mileageKm: mileage,
+  description: requiredText(MAX_MULTI_LINE_LENGTH),
+  workshop: optionalText(),
+  costCents: allowBlank(amount),
+  attachments: z.custom<Attachment[]>(),
+})
+
+export type ServiceEntryFormInput = z.input<typeof serviceEntrySchema>
+export type ServiceEntryFormOutput = z.output<typeof serviceEntrySchema>
+
+const formatCost = (costCents: number | null): string =>
+  costCents === null ? '' : formatAmount(costCents).replace('€', '').trim()
+
+export const buildServiceEntryInput = (entry?: ServiceEntry): ServiceEntryFormInput => ({
+  date: entry?.date ?? getToday(),
+  mileageKm: entry ? formatInteger(entry.mileageKm) : '',
+  description: entry?.description ?? '',
+  workshop: entry?.workshop ?? '',
+  costCents: formatCost(entry?.costCents ?? null),
+  attachments: entry?.attachments ?? [],
+})

@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next'
+
+import Card from '@/components/Card'
+import ListRow from '@/components/ListRow'
+import type { Vehicle } from '@/services/vehicleService'
+import { joinDetails } from '@/utils/format'
+import type { HistoryCounts } from '@/utils/serviceEntries'
+import { getMakeAndModel } from '@/utils/vehicles'
+
+interface HistoryContentsCardProps {
+  vehicle: Pick<Vehicle, 'make' | 'model' | 'plate' | 'vin'>
+  counts: HistoryCounts
+  /** Null while the seller has not decided. */
+  includeCostsAndReceipts: boolean | null
+}
+
+/** What an export or a transfer holds. */
+const HistoryContentsCard = ({
+  vehicle,
+  counts,
+  includeCostsAndReceipts,
+}: HistoryContentsCardProps) => {
+  const { t } = useTranslation()
+  const receipts = t('serviceBook.receiptCount', { count: counts.receiptCount })
+  const isExcluded = includeCostsAndReceipts === false
+
+  return (
+    <Card isDivided>
+      <ListRow
+        icon="car-outline"
+        title={getMakeAndModel(vehicle)}
+        subtitle={joinDetails(vehicle.plate, vehicle.vin)}
+      />
+      <ListRow
+        icon="wrench-outline"
+        title={joinDetails(
+          t('serviceBook.entryCount', { count: counts.entryCount }),
+          counts.photoCount > 0 && t('serviceBook.photoCount', { count: counts.photoCount }),
+        )}
+        subtitle={t('serviceBook.contents.entryDetails')}
+      />
+      <ListRow
+        icon={isExcluded ? 'eye-off-outline' : 'receipt'}
+        tone={includeCostsAndReceipts ? 'accent' : 'neutral'}
+        title={t('serviceBook.contents.costsAndReceipts')}
+        subtitle={
+          isExcluded
+            ? t('serviceBook.contents.excluded')
+            : joinDetails(
+                receipts,
+                includeCostsAndReceipts === null && t('serviceBook.contents.undecided'),
+              )
+        }
+      />
+    </Card>
+  )
+}
+
+export default HistoryContentsCard

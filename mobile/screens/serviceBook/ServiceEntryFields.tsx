@@ -1,0 +1,85 @@
+import { useController } from 'react-hook-form'
+import type { Control } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+
+import AttachmentPicker from '@/components/attachments/AttachmentPicker'
+import Card from '@/components/Card'
+import DateField from '@/components/DateField'
+import FormTextField from '@/components/FormTextField'
+import { MAX_ATTACHMENT_COUNT } from '@/models/serviceEntryForm'
+import type { ServiceEntryFormInput, ServiceEntryFormOutput } from '@/models/serviceEntryForm'
+import WorkshopSuggestions from '@/screens/serviceBook/WorkshopSuggestions'
+import { ATTACHMENT_KINDS } from '@/utils/serviceEntries'
+
+interface ServiceEntryFieldsProps {
+  control: Control<ServiceEntryFormInput, unknown, ServiceEntryFormOutput>
+  mileageHint?: string
+}
+
+const ServiceEntryFields = ({ control, mileageHint }: ServiceEntryFieldsProps) => {
+  const { t } = useTranslation()
+  const date = useController({ control, name: 'date' })
+  const workshop = useController({ control, name: 'workshop' }).field
+  const attachments = useController({ control, name: 'attachments' }).field
+
+  return (
+    <>
+      <Card>
+        <DateField
+          label={t('serviceBook.entry.date')}
+          value={date.field.value}
+          error={date.fieldState.error?.message}
+          maximumDate={new Date()}
+          onChange={date.field.onChange}
+        />
+        <FormTextField
+          control={control}
+          name="mileageKm"
+          label={t('serviceBook.entry.mileage')}
+          hint={mileageHint}
+          keyboardType="number-pad"
+          returnKeyType="next"
+        />
+        <FormTextField
+          multiline
+          control={control}
+          name="description"
+          label={t('serviceBook.entry.description')}
+          hint={t('serviceBook.entry.descriptionHint')}
+        />
+        <FormTextField
+          control={control}
+          name="workshop"
+          label={t('common.optional', { label: t('serviceBook.entry.workshop') })}
+          autoCapitalize="words"
+          returnKeyType="next"
+        />
+        <WorkshopSuggestions typedText={workshop.value} onSelect={workshop.onChange} />
+        <FormTextField
+          control={control}
+          name="costCents"
+          label={t('common.optional', { label: t('serviceBook.entry.costInEuros') })}
+          keyboardType="decimal-pad"
+          returnKeyType="done"
+        />
+      </Card>
+      <Card>
+        {ATTACHMENT_KINDS.map((kind) => {
+          const otherAttachments = attachments.value.filter((item) => item.kind !== kind)
+          return (
+            <AttachmentPicker
+              key={kind}
+              kind={kind}
+              label={t(`serviceBook.entry.${kind}s`)}
+              attachments={attachments.value.filter((item) => item.kind === kind)}
+              maxCount={MAX_ATTACHMENT_COUNT - otherAttachments.length}
+              onChange={(items) => attachments.onChange([...otherAttachments, ...items])}
+            />
+          )
+        })}
+      </Card>
+    </>
+  )
+}
+
+export default ServiceEntryFields

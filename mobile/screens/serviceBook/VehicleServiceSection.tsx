@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+
+import Card from '@/components/Card'
+import ListRow from '@/components/ListRow'
+import Pill from '@/components/Pill'
+import SectionHeading from '@/components/SectionHeading'
+import { useRefresh } from '@/hooks/useRefresh'
+import ServiceEntryRow from '@/screens/serviceBook/ServiceEntryRow'
+import { useServiceBookActions } from '@/screens/serviceBook/useServiceBookActions'
+import { refreshServiceEntries, serviceEntries, useServiceEntries } from '@/stores/serviceEntries'
+import { useSession } from '@/stores/session'
+
+const LATEST_ENTRY_COUNT = 3
+
+interface VehicleServiceSectionProps {
+  vehicleId: string
+}
+
+/** The service book's part of the vehicle screen. */
+const VehicleServiceSection = ({ vehicleId }: VehicleServiceSectionProps) => {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const entries = useServiceEntries(vehicleId)
+  const hasLoaded = serviceEntries.cache.useHasLoaded()
+  const isPremium = useSession((session) => session.user?.isPremium)
+  const { addEntry, sendHistory } = useServiceBookActions(vehicleId)
+  useRefresh(refreshServiceEntries)
+  const hasEntries = entries.length > 0
+  const premiumPill = isPremium ? undefined : <Pill tone="accent" label={t('serviceBook.premium')} />
+
+  return (
+    <>
+      <SectionHeading title={t('serviceBook.title')} />
+      <Card isDivided>
+        {entries.slice(0, LATEST_ENTRY_COUNT).map((entry) => (
+          <ServiceEntryRow key={entry.id} entry={entry} />
+        ))}
+        {hasEntries || !hasLoaded ? (
+          <ListRow
+            icon="book-cog-outline"
+            tone="neutral"
+            title={t('serviceBook.openBook')}
+            subtitle={hasLoaded ? t('serviceBook.entryCount', { count: entries.length }) : undefined}
+            onPress={() => navigation.navigate('ServiceBook', { vehicleId })}
+          />
+        ) : (
+          <ListRow
+            icon="book-plus-outline"
+            title={t('serviceBook.addFirstEntry')}
+            subtitle={t('serviceBook.emptyMessage')}
+            trailing={premiumPill}
+            onPress={addEntry}
+          />
+        )}
+        {hasEntries && (
+          <ListRow
+            icon="book-arrow-right-outline"
+            tone="neutral"
+            title={t('transfers.action')}
+            subtitle={t('transfers.actionHint')}
+            trailing={premiumPill}
+            onPress={sendHistory}
+          />
+        )}
+      </Card>
+    </>
+  )
+}
+
+export default VehicleServiceSection

@@ -1,0 +1,44 @@
+import type { ServiceEntry } from '@/services/serviceEntryService'
+import { compareReadings } from '@/utils/mileage'
+import { matchesQuery } from '@/utils/search'
+
+const MAX_TITLE_LENGTH = 80
+const MAX_WORKSHOP_SUGGESTIONS = 3
+
+export const ATTACHMENT_KINDS = ['receipt', 'photo'] as const
+
+export interface HistoryCounts {
+  entryCount: number
+  receiptCount: number
+  photoCount: number
+}
+
+/** The first line of the description, shortened for lists and dialogs. */
+export const getEntryTitle = ({ description }: Pick<ServiceEntry, 'description'>): string => {
+  const characters = [...description.split('\n')[0].trim()]
+  const ellipsis = characters.length > MAX_TITLE_LENGTH ? '…' : ''
+  return characters.slice(0, MAX_TITLE_LENGTH).join('') + ellipsis
+}
+
+export const sortNewestFirst = (entries: ServiceEntry[]): ServiceEntry[] =>
+  [...entries].sort((a, b) => compareReadings(b, a))
+
+/** Returns null if no entry has a cost. */
+export const sumCosts = (entries: ServiceEntry[]): number | null =>
+  entries.some(({ costCents }) => costCents !== null)
+    ? entries.reduce((totalCents, { costCents }) => totalCents + (costCents ?? 0), 0)
+    : null
+
+export const countHistory = (entries: ServiceEntry[]): HistoryCounts => {
+  const attachments = entries.flatMap((entry) => entry.attachments)
+  const receiptCount = attachments.filter(({ kind }) => kind === 'receipt').length
+  return { entryCount: entries.length, receiptCount, photoCount: attachments.length - receiptCount }
+}
+
+/** The most recently visited workshops that match `typedText`. */
+export const suggestWorkshops = (entries: ServiceEntry[], typedText: string): string[] => {
+  const workshops = new Set(sortNewestFirst(entries).flatMap(({ workshop }) => workshop || []))
+  return [...workshops]
+    .filter((workshop) => workshop !== typedText.trim() && matchesQuery(workshop, typedText))
+    .slice(0, MAX_WORKSHOP_SUGGESTIONS)
+}
