@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list'
 import type { ReactElement, ReactNode } from 'react'
-import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native'
+import { RefreshControl, ScrollView, View } from 'react-native'
 
 import EmptyState from '@/components/EmptyState'
 import type { EmptyStateProps } from '@/components/EmptyState'
@@ -8,7 +8,7 @@ import LoadingState from '@/components/LoadingState'
 import SectionHeading from '@/components/SectionHeading'
 import { layout } from '@/config/theme'
 import type { RefreshState } from '@/hooks/useRefresh'
-import { useColors } from '@/hooks/useTheme'
+import { createThemedStyles, useColors } from '@/hooks/useTheme'
 
 // Leaves room for a floating button below the last item.
 const BOTTOM_PADDING = 88
@@ -18,6 +18,8 @@ interface RecordListProps<T> {
   renderItem: (item: T) => ReactElement
   /** A section heading appears wherever this value differs from the previous item's. */
   getHeading?: (item: T) => string
+  /** Joins the items of a section into one card with dividers, as `Card` does for `ListRow`s. */
+  isDivided?: boolean
   hasLoaded: boolean
   refreshState: RefreshState
   emptyState?: EmptyStateProps
@@ -32,6 +34,7 @@ const RecordList = <T extends { id: string }>({
   items,
   renderItem,
   getHeading,
+  isDivided = false,
   hasLoaded,
   refreshState,
   emptyState,
@@ -39,6 +42,7 @@ const RecordList = <T extends { id: string }>({
   footer,
 }: RecordListProps<T>) => {
   const colors = useColors()
+  const styles = useStyles()
   const headerView = header ? <View style={styles.header}>{header}</View> : null
   const scrollProps = {
     keyboardShouldPersistTaps: 'handled',
@@ -72,13 +76,15 @@ const RecordList = <T extends { id: string }>({
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => {
-        const previousItem = items[index - 1]
         const heading = getHeading?.(item)
-        const startsSection = heading && (!previousItem || getHeading?.(previousItem) !== heading)
+        const isInSection = (other?: T): boolean => !!other && getHeading?.(other) === heading
+        const isFirst = !isInSection(items[index - 1])
+        const isLast = !isInSection(items[index + 1])
+        const rowStyle = [styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]
         return (
-          <View style={styles.item}>
-            {startsSection ? <SectionHeading title={heading} /> : null}
-            {renderItem(item)}
+          <View style={[styles.item, isDivided && !isLast && styles.joinedItem]}>
+            {heading && isFirst ? <SectionHeading title={heading} /> : null}
+            {isDivided ? <View style={rowStyle}>{renderItem(item)}</View> : renderItem(item)}
           </View>
         )
       }}
@@ -92,11 +98,25 @@ const RecordList = <T extends { id: string }>({
   )
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   content: { padding: layout.screenPadding, paddingBottom: BOTTOM_PADDING },
   emptyContent: { flexGrow: 1, padding: layout.screenPadding },
   item: { gap: 12, paddingBottom: 12 },
+  joinedItem: { paddingBottom: 0 },
+  row: {
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  firstRow: { borderTopLeftRadius: layout.radius, borderTopRightRadius: layout.radius },
+  lastRow: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: layout.radius,
+    borderBottomRightRadius: layout.radius,
+  },
   header: { gap: 12, paddingBottom: 12 },
-})
+}))
 
 export default RecordList

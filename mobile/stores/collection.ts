@@ -18,6 +18,8 @@ interface CollectionOptions<T> {
   describe: (record: T) => string
 }
 
+type DeleteListener = (id: string) => Promise<void>
+
 /** A cached resource whose records show queued writes on top of the server's last known state. */
 export interface Collection<T> {
   cache: RecordCache<T>
@@ -30,6 +32,8 @@ export interface Collection<T> {
   createRecord: (record: T) => Promise<void>
   updateRecord: (id: string, changes: Partial<T>) => Promise<void>
   deleteRecord: (id: string) => Promise<void>
+  /** `listener` runs when `deleteRecord` is called, so that dependent stores can clean up. */
+  addDeleteListener: (listener: DeleteListener) => void
 }
 
 /** `record` is the state after the change. It outlives the cache, which a 401 clears. */
@@ -66,6 +70,7 @@ export const createCollection = <T extends Identified>(
   options: CollectionOptions<T>,
 ): Collection<T> => {
   const cache = createRecordCache<T>(options.name)
+  const deleteListeners: DeleteListener[] = []
   const useView = create(() => ({ recordById: {} as Record<string, T>, records: [] as T[] }))
 
   const writeType = defineWriteType<Change<T>, T | void>({
@@ -139,7 +144,10 @@ export const createCollection = <T extends Identified>(
   const deleteRecord = async (id: string): Promise<void> => {
     const record = getRecord(id)
     if (record) {
-      await enqueueChange({ operation: 'delete', record })
+      await Promise.all([
+        enqueueChange({ operation: 'delete', record }),
+        ...deleteListeners.map((listener) => listener(id)),
+      ])
     }
   }
 
@@ -154,5 +162,6 @@ export const createCollection = <T extends Identified>(
     createRecord: (record) => enqueueChange({ operation: 'create', record }),
     updateRecord,
     deleteRecord,
+    addDeleteListener: (listener) => void deleteListeners.push(listener),
   }
 }
