@@ -63,7 +63,9 @@ const loadFiles = async (
   while (loadedFiles.length < files.length) {
     onProgress({ completedCount: loadedFiles.length, totalCount: files.length })
     const batch = files.slice(loadedFiles.length, loadedFiles.length + FILE_BATCH_SIZE)
-    loadedFiles.push(...(await Promise.all(batch.map((file) => loadContent(file).catch(() => file)))))
+    loadedFiles.push(
+      ...(await Promise.all(batch.map((file) => loadContent(file).catch(() => file)))),
+    )
   }
   onProgress({ completedCount: files.length, totalCount: files.length })
   return loadedFiles
@@ -78,7 +80,13 @@ export const exportHistory = async ({
 }: ExportRequest): Promise<{ documentId: string; unreadableFiles: HistoryFile[] }> => {
   const entries = [...unsortedEntries].sort(compareReadings)
   const files = await loadFiles(listFiles(entries, includeCosts), onProgress)
-  const content = renderServiceHistory({ vehicle, entries, files, includeCosts, exportDate: getToday() })
+  const content = renderServiceHistory({
+    vehicle,
+    entries,
+    files,
+    includeCosts,
+    exportDate: getToday(),
+  })
   const uri = await createPdf(content)
   const document = await saveDocument(
     { kind: 'serviceHistory', sourceId: vehicle.id, title: content.title },

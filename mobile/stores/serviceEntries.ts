@@ -94,7 +94,9 @@ export const removeServiceEntry = async (entry: ServiceEntry): Promise<void> => 
 vehicles.addDeleteListener(async (vehicleId) => {
   const entries = filterByVehicle(serviceEntries.getRecords(), vehicleId)
   const entryIds = listIds(entries)
-  await discardWrites(useQueuedWrites.getState().filter((write) => entryIds.includes(write.recordId)))
+  await discardWrites(
+    useQueuedWrites.getState().filter((write) => entryIds.includes(write.recordId)),
+  )
   await serviceEntries.cache.removeRecords(entryIds)
   await discardAttachments(entries.flatMap(({ attachments }) => attachments))
 })

@@ -27,7 +27,8 @@ export const useTransfer = (transferId: string | undefined): Transfer | undefine
 export const useTransfers = (): Transfer[] => {
   const recordById = transferCache.useRecordById()
   return useMemo(
-    () => Object.values(recordById).sort((a, b) => Date.parse(a.expiresAt) - Date.parse(b.expiresAt)),
+    () =>
+      Object.values(recordById).sort((a, b) => Date.parse(a.expiresAt) - Date.parse(b.expiresAt)),
     [recordById],
   )
 }

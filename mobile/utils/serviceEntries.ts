@@ -1,4 +1,5 @@
 import type { ServiceEntry } from '@/services/serviceEntryService'
+import { truncateText } from '@/utils/fileName'
 import { compareReadings } from '@/utils/mileage'
 import { matchesQuery } from '@/utils/search'
 
@@ -15,9 +16,9 @@ export interface HistoryCounts {
 
 /** The first line of the description, shortened for lists and dialogs. */
 export const getEntryTitle = ({ description }: Pick<ServiceEntry, 'description'>): string => {
-  const characters = [...description.split('\n')[0].trim()]
-  const ellipsis = characters.length > MAX_TITLE_LENGTH ? '…' : ''
-  return characters.slice(0, MAX_TITLE_LENGTH).join('') + ellipsis
+  const [firstLine = ''] = description.split(/[\r\n]/, 1)
+  const title = truncateText(firstLine, MAX_TITLE_LENGTH)
+  return title === firstLine ? title : `${title}…`
 }
 
 export const sortNewestFirst = (entries: ServiceEntry[]): ServiceEntry[] =>

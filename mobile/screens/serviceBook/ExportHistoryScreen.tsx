@@ -68,7 +68,12 @@ const ExportHistoryScreen = ({ navigation, route }: ScreenProps<'ExportHistory'>
     return (
       <Screen
         title={title}
-        footer={<Button label={t('serviceBook.export.openPdf')} onPress={() => openDocument(documentId)} />}
+        footer={
+          <Button
+            label={t('serviceBook.export.openPdf')}
+            onPress={() => openDocument(documentId)}
+          />
+        }
       >
         <Card>
           <AppText role="heading" variant="subtitle">

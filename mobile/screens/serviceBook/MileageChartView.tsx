@@ -29,7 +29,7 @@ const MileageChartView = ({ readings }: MileageChartViewProps) => {
   if (!chart) {
     return null
   }
-  const lastPoint = chart.points[chart.points.length - 1]
+  const lastPoint = chart.points.at(-1)
   const firstDate = formatDate(chart.firstDate, 'monthYear')
   const lastDate = formatDate(chart.lastDate, 'monthYear')
   const lowest = formatDistance(chart.lowestKm)
@@ -44,10 +44,16 @@ const MileageChartView = ({ readings }: MileageChartViewProps) => {
       style={styles.chart}
     >
       <Svg width="100%" height={HEIGHT}>
-        {width > 0 && (
+        {width > 0 && lastPoint && (
           <G transform={`translate(${INSET} ${INSET})`}>
             <Path d={chart.areaPath} fill={fill} />
-            <Path d={chart.linePath} fill="none" stroke={solid} strokeWidth={2} strokeLinejoin="round" />
+            <Path
+              d={chart.linePath}
+              fill="none"
+              stroke={solid}
+              strokeWidth={2}
+              strokeLinejoin="round"
+            />
             <Circle cx={lastPoint.x} cy={lastPoint.y} r={4} fill={solid} />
           </G>
         )}

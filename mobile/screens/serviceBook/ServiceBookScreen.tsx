@@ -55,7 +55,13 @@ const ServiceBookScreen = ({ route }: ScreenProps<'ServiceBook'>) => {
       isScrollable={false}
       actions={
         hasEntries
-          ? [{ icon: 'export-variant', label: t('serviceBook.export.title'), onPress: exportHistory }]
+          ? [
+              {
+                icon: 'export-variant',
+                label: t('serviceBook.export.title'),
+                onPress: exportHistory,
+              },
+            ]
           : []
       }
       footer={hasEntries && footer}

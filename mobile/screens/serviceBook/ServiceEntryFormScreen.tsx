@@ -57,7 +57,8 @@ const ServiceEntryFormScreen = ({ navigation, route }: ScreenProps<'ServiceEntry
       ...values,
     }
     // A reading that was confirmed once is not questioned again.
-    const isReadingUnchanged = original?.date === entry.date && original.mileageKm === entry.mileageKm
+    const isReadingUnchanged =
+      original?.date === entry.date && original.mileageKm === entry.mileageKm
     Keyboard.dismiss()
     if (!isReadingUnchanged && !(await confirmMileage(entry, entries))) {
       form.setFocus('mileageKm')

@@ -69,7 +69,9 @@ const ServiceEntryScreen = ({ navigation, route }: ScreenProps<'ServiceEntry'>) 
       <Card>
         <StatisticRow statistics={statistics} />
         {entry.workshop ? (
-          <StatisticRow statistics={[{ label: t('serviceBook.entry.workshop'), value: entry.workshop }]} />
+          <StatisticRow
+            statistics={[{ label: t('serviceBook.entry.workshop'), value: entry.workshop }]}
+          />
         ) : null}
       </Card>
       {ATTACHMENT_KINDS.map((kind) => {

@@ -27,7 +27,9 @@ const VehicleServiceSection = ({ vehicleId }: VehicleServiceSectionProps) => {
   const { addEntry, sendHistory } = useServiceBookActions(vehicleId)
   useRefresh(refreshServiceEntries)
   const hasEntries = entries.length > 0
-  const premiumPill = isPremium ? undefined : <Pill tone="accent" label={t('serviceBook.premium')} />
+  const premiumPill = isPremium ? undefined : (
+    <Pill tone="accent" label={t('serviceBook.premium')} />
+  )
 
   return (
     <>
@@ -41,7 +43,9 @@ const VehicleServiceSection = ({ vehicleId }: VehicleServiceSectionProps) => {
             icon="book-cog-outline"
             tone="neutral"
             title={t('serviceBook.openBook')}
-            subtitle={hasLoaded ? t('serviceBook.entryCount', { count: entries.length }) : undefined}
+            subtitle={
+              hasLoaded ? t('serviceBook.entryCount', { count: entries.length }) : undefined
+            }
             onPress={() => navigation.navigate('ServiceBook', { vehicleId })}
           />
         ) : (

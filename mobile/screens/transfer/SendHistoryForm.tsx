@@ -29,7 +29,12 @@ import { CODE_LENGTH_BY_KIND } from '@/utils/links'
 import { countHistory } from '@/utils/serviceEntries'
 import { showErrorToast } from '@/utils/toast'
 
-const CODE_ERRORS = ['transferCodeUnknown', 'transferCodeExpired', 'transferCodeUsed', 'ownTransferCode']
+const CODE_ERRORS = [
+  'transferCodeUnknown',
+  'transferCodeExpired',
+  'transferCodeUsed',
+  'ownTransferCode',
+]
 
 interface SendHistoryFormProps {
   vehicle: Vehicle
