@@ -1,6 +1,5 @@
 import { z } from 'zod'
 
-import i18n from '@/lang/i18n'
 import {
   allowBlank,
   amount,
@@ -17,9 +16,7 @@ import { formatAmount, formatInteger } from '@/utils/format'
 export const MAX_ATTACHMENT_COUNT = 20
 
 export const serviceEntrySchema = z.object({
-  date: z.string().refine((date) => date <= getToday(), {
-    error: () => i18n.t('serviceBook.entry.futureDate'),
-  }),
+  date: z.string(),
   mileageKm: mileage,
   description: requiredText(MAX_MULTI_LINE_LENGTH),
   workshop: optionalText(),

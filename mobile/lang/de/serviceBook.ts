@@ -45,7 +45,6 @@ export default {
     costInEuros: 'Kosten in €',
     receipts: 'Belege',
     photos: 'Fotos',
-    futureDate: 'Wähle heute oder einen früheren Tag.',
     editNotice: 'Dieser Eintrag stammt vom Vorbesitzer. Eine Änderung wird daran vermerkt.',
     saved: 'Eintrag gespeichert',
     delete: 'Eintrag löschen',

@@ -47,7 +47,6 @@ export default {
     costInEuros: 'Cost in €',
     receipts: 'Receipts',
     photos: 'Photos',
-    futureDate: 'Choose today or an earlier day.',
     editNotice: 'This entry is from the previous owner. A change will be noted on it.',
     saved: 'Entry saved',
     delete: 'Delete entry',

@@ -18,7 +18,7 @@ interface ServiceEntryFieldsProps {
 
 const ServiceEntryFields = ({ control, mileageHint }: ServiceEntryFieldsProps) => {
   const { t } = useTranslation()
-  const date = useController({ control, name: 'date' })
+  const date = useController({ control, name: 'date' }).field
   const workshop = useController({ control, name: 'workshop' }).field
   const attachments = useController({ control, name: 'attachments' }).field
 
@@ -27,10 +27,9 @@ const ServiceEntryFields = ({ control, mileageHint }: ServiceEntryFieldsProps) =
       <Card>
         <DateField
           label={t('serviceBook.entry.date')}
-          value={date.field.value}
-          error={date.fieldState.error?.message}
+          value={date.value}
           maximumDate={new Date()}
-          onChange={date.field.onChange}
+          onChange={date.onChange}
         />
         <FormTextField
           control={control}
