@@ -48,6 +48,24 @@ def create_api() -> FastAPI:
     return api
 
 
+def create_context(
+    settings: Settings,
+    *,
+    mailer: Mailer,
+    socket_manager: socketio.AsyncManager,
+    rate_limit_storage: Storage,
+    receipt_verifier: ReceiptVerifier,
+) -> AppContext:
+    return AppContext(
+        settings=settings,
+        engine=create_database_engine(settings.database_url, settings.database_pool_size),
+        mailer=mailer,
+        socket_server=create_socket_server(socket_manager),
+        rate_limiter=MovingWindowRateLimiter(rate_limit_storage),
+        receipt_verifier=receipt_verifier,
+    )
+
+
 def create_app(
     settings: Settings,
     *,
@@ -56,12 +74,11 @@ def create_app(
     rate_limit_storage: Storage,
     receipt_verifier: ReceiptVerifier,
 ) -> FastAPI:
-    context = AppContext(
-        settings=settings,
-        engine=create_database_engine(settings.database_url, settings.database_pool_size),
+    context = create_context(
+        settings,
         mailer=mailer,
-        socket_server=create_socket_server(socket_manager),
-        rate_limiter=MovingWindowRateLimiter(rate_limit_storage),
+        socket_manager=socket_manager,
+        rate_limit_storage=rate_limit_storage,
         receipt_verifier=receipt_verifier,
     )
     register_socket_handlers(context)

@@ -9,7 +9,9 @@ import Screen from '@/components/Screen'
 import SectionHeading from '@/components/SectionHeading'
 import { useAction } from '@/hooks/useAction'
 import type { ScreenProps } from '@/navigation/types'
+import { openSubscriptionManagement } from '@/screens/billing/openSubscriptionManagement'
 import { deleteAccount } from '@/services/accountService'
+import { useBillingStatus } from '@/stores/billing'
 import { requestConfirmation } from '@/stores/dialog'
 import { endSession, useIsPremium, useSession } from '@/stores/session'
 import { showToast } from '@/utils/toast'
@@ -30,7 +32,9 @@ const DeleteAccountScreen = ({ navigation }: ScreenProps<'DeleteAccount'>) => {
   const { t } = useTranslation()
   const email = useSession(({ user }) => user?.email)
   const isPremium = useIsPremium()
+  const billingStatus = useBillingStatus()
 
+  const management = useAction(() => openSubscriptionManagement(billingStatus?.store))
   const deletion = useAction(async () => {
     await deleteAccount()
     await endSession('signOut')
@@ -62,7 +66,14 @@ const DeleteAccountScreen = ({ navigation }: ScreenProps<'DeleteAccount'>) => {
       }
     >
       <AppText>{t('settings.deletion.introduction', { email })}</AppText>
-      {isPremium && <Banner icon="alert-outline" message={t('settings.deletion.subscription')} />}
+      {isPremium && (
+        <Banner
+          icon="alert-outline"
+          message={t('settings.deletion.subscription')}
+          actionLabel={t('billing.manage')}
+          onPress={management.run}
+        />
+      )}
 
       <SectionHeading title={t('settings.deletion.lostHeading')} />
       <Card isDivided>

@@ -12,6 +12,8 @@ import Screen from '@/components/Screen'
 import SectionHeading from '@/components/SectionHeading'
 import { useLocale } from '@/hooks/useLocale'
 import type { ScreenProps } from '@/navigation/types'
+import SubscriptionSection from '@/screens/billing/SubscriptionSection'
+import PasskeysRow from '@/screens/passkeys/PasskeysRow'
 import LegalSection from '@/screens/settings/LegalSection'
 import SignOutButton from '@/screens/settings/SignOutButton'
 import type { Locale } from '@/services/apiTypes'
@@ -42,7 +44,9 @@ const SettingsScreen = ({ navigation }: ScreenProps<'Settings'>) => {
                 month: formatDate(user.createdAt, 'monthYear'),
               })}
             />
+            <PasskeysRow />
           </Card>
+          <SubscriptionSection />
         </>
       ) : (
         <Card>
