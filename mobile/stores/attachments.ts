@@ -22,6 +22,7 @@ import { truncateText } from '@/utils/fileName'
 
 const MAX_IMAGE_MEGABYTES = 2
 const MAX_PDF_MEGABYTES = 10
+const PDF_HEADER_WINDOW_BYTES = 1024
 // 2,560 pixels keep the small print of a photographed A4 receipt legible.
 const JPEG_ATTEMPTS: JpegSettings[] = [
   { maxDimension: 2560, quality: 0.8 },
@@ -76,13 +77,24 @@ const compressImage = async (sourceUri: string): Promise<string> => {
   throw createFileError(i18n.t('files.errors.tooLarge', { maxMegabytes: MAX_IMAGE_MEGABYTES }))
 }
 
+/** Applies the server's checks now: a refused upload would hold back the record that lists it. */
+const checkPdf = async (uri: string): Promise<string> => {
+  const { files } = getDevice()
+  checkFileSize(await files.getSizeBytes(uri), MAX_PDF_MEGABYTES)
+  const header = (await files.readBytes(uri)).subarray(0, PDF_HEADER_WINDOW_BYTES)
+  if (!String.fromCharCode(...header).includes('%PDF-')) {
+    throw createFileError(i18n.t('files.errors.notPdf'))
+  }
+  return uri
+}
+
 /** Stores a picked file on the phone and queues its upload. An image becomes a JPEG. */
 export const addAttachment = async (
   { uri: pickedUri, pdfName }: PickedFile,
   kind: Attachment['kind'],
 ): Promise<Attachment> => {
   const { files } = getDevice()
-  const uri = pdfName === undefined ? await compressImage(pickedUri) : pickedUri
+  const uri = await (pdfName === undefined ? compressImage(pickedUri) : checkPdf(pickedUri))
   const attachment: Attachment = {
     id: randomUUID(),
     kind,
@@ -90,7 +102,6 @@ export const addAttachment = async (
     sizeBytes: await files.getSizeBytes(uri),
     fileName: pdfName ? truncateText(pdfName, MAX_SINGLE_LINE_LENGTH) : null,
   }
-  checkFileSize(attachment.sizeBytes, MAX_PDF_MEGABYTES)
   await storeUserFile(uri, getFileName(attachment))
   await attachmentUpload.enqueue({
     // One upload at a time, beside the records' partitions, so that no edit waits for a file.

@@ -11,11 +11,7 @@ AttachmentMime = Literal["image/jpeg", "application/pdf"]
 
 
 class Attachment(StoredFile):
-    """An uploaded photo or receipt. At most one parent column is set; none until it is claimed.
-
-    Each parent column takes `ForeignKey("<table>.id", ondelete="CASCADE")`, added by the
-    migration that creates that table, so that the row goes with its parent.
-    """
+    """An uploaded photo or receipt. At most one parent column is set; none until it is claimed."""
 
     __tablename__ = "attachments"
 

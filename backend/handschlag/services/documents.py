@@ -4,12 +4,14 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from handschlag.context import AppContext
-from handschlag.errors import InvalidInputError
+from handschlag.errors import InvalidInputError, NotFoundError
+from handschlag.lang.contracts import CONTRACT_NOT_FOUND
 from handschlag.lang.files import PDF_REQUIRED
 from handschlag.models.document import Document
 from handschlag.models.user import User
 from handschlag.schemas.document import DocumentUpload
 from handschlag.services.access import require_premium
+from handschlag.services.contracts.access import is_party_to_signed_version
 from handschlag.services.file_content import MAX_DOCUMENT_MEGABYTES, check_size, is_pdf
 from handschlag.services.storage import (
     find_first_upload,
@@ -41,8 +43,11 @@ async def create_document(
     if document is not None:
         return document
 
+    # Nobody has to pay to keep a contract that they signed.
     if upload.kind != "contract":
         require_premium(user)
+    elif not await is_party_to_signed_version(session, upload.source_id, user.id):
+        raise NotFoundError(CONTRACT_NOT_FOUND)
     if not is_pdf(upload.file.file):
         raise InvalidInputError(PDF_REQUIRED)
     check_size(upload.file.file, MAX_DOCUMENT_MEGABYTES)

@@ -13,13 +13,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from handschlag.context import AppContext
 from handschlag.database import open_transaction, run_after_commit, run_after_rollback
-from handschlag.errors import ConflictError, NotFoundError, PayloadTooLargeError
+from handschlag.errors import ConflictError, PayloadTooLargeError
 from handschlag.integrations import file_storage
 from handschlag.lang.files import FILE_ID_IN_USE, STORAGE_FULL
 from handschlag.models.attachment import Attachment
 from handschlag.models.document import Document
 from handschlag.models.stored_file import StoredFile
 from handschlag.services.file_content import get_size_bytes
+from handschlag.services.records import get_owned_record
 
 GIGABYTE = 1024**3
 MAX_ACCOUNT_GIGABYTES = 2
@@ -80,10 +81,8 @@ async def store_file(
 async def get_owned_file(
     session: AsyncSession, model: type[StoredFileT], user_id: UUID, record_id: UUID
 ) -> StoredFileT:
-    record = await session.get(model, record_id)
-    if record is None or record.owner_id != user_id:
-        raise NotFoundError
-    return record
+    scope = select(model).where(model.owner_id == user_id)
+    return await get_owned_record(session, scope, model, record_id)
 
 
 async def delete_unreferenced_files(context: AppContext, user_id: UUID) -> None:

@@ -18,6 +18,7 @@ export default {
   },
   errors: {
     missing: 'Diese Datei ist nicht mehr verfügbar.',
+    notPdf: 'Diese Datei ist kein PDF. Wähl eine andere.',
     storage: 'Die Datei ließ sich nicht auf dem Handy speichern. Gib Speicherplatz frei.',
     tooLarge: 'Die Datei ist zu groß. Erlaubt sind höchstens {{maxMegabytes}} MB.',
     tooMany_one: 'Es war nur noch Platz für die erste Datei.',

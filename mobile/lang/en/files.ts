@@ -20,6 +20,7 @@ export default {
   },
   errors: {
     missing: 'This file is no longer available.',
+    notPdf: 'This file is not a PDF. Choose another one.',
     storage: 'The file could not be saved on this phone. Free up some storage.',
     tooLarge: 'The file is too large. The limit is {{maxMegabytes}} MB.',
     tooMany_one: 'There was only room for the first file.',
