@@ -1,5 +1,4 @@
 export default {
-  roles: { seller: 'Verkäufer', buyer: 'Käufer' },
   stages: { purchase: 'Kaufvertrag', handover: 'Übergabeprotokoll' },
   review: {
     title: 'Prüfen und unterschreiben',
@@ -11,7 +10,6 @@ export default {
     removed: 'Nicht mehr enthalten',
     summary: 'Kurz gesagt (nicht verbindlich)',
     blank: 'Noch offen',
-    signatures: 'Unterschriften',
     unsigned: 'Noch nicht unterschrieben',
     signAs: { seller: 'Als Verkäufer unterschreiben', buyer: 'Als Käufer unterschreiben' },
     completeFields: 'Angaben vervollständigen',
@@ -38,11 +36,9 @@ export default {
   },
   preview: {
     title: 'Vorschau',
-    save: 'In Dokumenten speichern',
     saved: 'In deinen Dokumenten gespeichert',
   },
   summary: {
-    title: 'Kaufvertrag',
     completed: 'Handschlag!',
     signedAt: 'Beide haben am {{date}} unterschrieben.',
     counterparty: { seller: 'Verkauf an {{name}}', buyer: 'Kauf von {{name}}' },
@@ -56,15 +52,16 @@ export default {
       'Tragt am Tag der Übergabe Kilometerstand, Zahlung und Papiere ein und unterschreibt beide.',
     startHandover: 'Übergabe protokollieren',
     printHandover: 'Protokoll zum Ausdrucken',
-    savePdf: 'PDF speichern',
-    openPdf: 'PDF öffnen',
+    savePdf: { purchase: 'Vertrag als PDF speichern', handover: 'Protokoll als PDF speichern' },
+    openPdf: { purchase: 'Vertrag öffnen', handover: 'Protokoll öffnen' },
     details: 'Zum Vertrag',
     showFields: 'Angaben',
     showFieldsHint: 'Ansehen oder gemeinsam ändern',
     recordHint: 'Wer wann was unterschrieben hat',
   },
   nextSteps: {
-    title: 'Nächste Schritte · {{doneCount}} von {{stepCount}}',
+    title: 'Nächste Schritte',
+    progress: '{{doneCount}} von {{stepCount}} erledigt',
     markDone: 'Erledigt: {{step}}',
     afterHandover: 'Nach der Übergabe',
     notifyRegistrationOffice: {
@@ -86,10 +83,8 @@ export default {
     historyWaiting: 'Ein Serviceheft zu diesem Auto wartet auf dich.',
     acceptHistory: 'In die Garage übernehmen',
     reregistrationNote: 'Auto ummelden',
-    vehicleAdded: 'Das Auto steht in deiner Garage.',
     reminderAdded: 'Der Termin steht in deinem Kalender.',
     remindersDisabled: 'Die Erinnerungen für dieses Auto sind aus.',
-    vehicleNotFound: 'Dieses Auto steht nicht in deiner Garage.',
   },
   record: {
     title: 'Signaturprotokoll',

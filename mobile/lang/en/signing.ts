@@ -1,7 +1,6 @@
 import type de from '@/lang/de/signing'
 
 export default {
-  roles: { seller: 'Seller', buyer: 'Buyer' },
   stages: { purchase: 'Purchase contract', handover: 'Handover protocol' },
   review: {
     title: 'Review and sign',
@@ -13,7 +12,6 @@ export default {
     removed: 'No longer included',
     summary: 'In plain English (not binding)',
     blank: 'Not filled in yet',
-    signatures: 'Signatures',
     unsigned: 'Not signed yet',
     signAs: { seller: 'Sign as seller', buyer: 'Sign as buyer' },
     completeFields: 'Complete your details',
@@ -40,11 +38,9 @@ export default {
   },
   preview: {
     title: 'Preview',
-    save: 'Save to Documents',
     saved: 'Saved to your Documents',
   },
   summary: {
-    title: 'Purchase contract',
     completed: 'It’s a deal!',
     signedAt: 'Both signed on {{date}}.',
     counterparty: { seller: 'Sale to {{name}}', buyer: 'Purchase from {{name}}' },
@@ -57,15 +53,16 @@ export default {
     handoverMessage: 'On the day, record the mileage, payment and papers, and both sign.',
     startHandover: 'Record the handover',
     printHandover: 'Printable protocol',
-    savePdf: 'Save PDF',
-    openPdf: 'Open PDF',
+    savePdf: { purchase: 'Save contract as PDF', handover: 'Save protocol as PDF' },
+    openPdf: { purchase: 'Open contract', handover: 'Open protocol' },
     details: 'About this contract',
     showFields: 'Details',
     showFieldsHint: 'View them or amend them together',
     recordHint: 'Who signed what, and when',
   },
   nextSteps: {
-    title: 'Next steps · {{doneCount}} of {{stepCount}}',
+    title: 'Next steps',
+    progress: '{{doneCount}} of {{stepCount}} done',
     markDone: 'Done: {{step}}',
     afterHandover: 'After the handover',
     notifyRegistrationOffice: {
@@ -84,10 +81,8 @@ export default {
     historyWaiting: 'A service history for this car is waiting for you.',
     acceptHistory: 'Add it to your garage',
     reregistrationNote: 'Re-register the car',
-    vehicleAdded: 'The car is in your garage.',
     reminderAdded: 'The date is in your calendar.',
     remindersDisabled: 'Reminders for this car are off.',
-    vehicleNotFound: 'This car is not in your garage.',
   },
   record: {
     title: 'Signing record',

@@ -24,7 +24,7 @@ const SignaturesCard = ({ signatures }: SignaturesCardProps) => {
           key={role}
           icon={strokes ? 'check' : 'draw-pen'}
           tone={strokes ? 'ok' : 'neutral'}
-          title={joinDetails(t(`signing.roles.${role}`), name)}
+          title={joinDetails(t(`contract.roles.${role}`), name)}
           subtitle={signedAtText ?? t('signing.review.unsigned')}
           trailing={
             strokes && (

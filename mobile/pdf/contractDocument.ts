@@ -1,0 +1,117 @@
+/** Lays out the server's content: the contract, the handover protocol and the sale notices. */
+import type { PdfContent } from '@/pdf/createPdf'
+import { html, renderMultiline } from '@/pdf/html'
+import type { Html } from '@/pdf/html'
+import type { Schemas } from '@/services/apiTypes'
+import type { ContractContent } from '@/services/contractTypes'
+import { buildSignaturePath, buildViewBox, STROKE_WIDTH } from '@/utils/signature'
+
+type Block = Schemas['ContentBlock']
+
+const STYLES = `
+  header { padding-bottom: 10pt; border-bottom: 1.5pt solid #1c1917; text-align: center; }
+  h1, h2, .name { font-family: 'Times New Roman', 'Liberation Serif', 'Noto Serif', serif; }
+  h1 { font-size: 26pt; letter-spacing: 0.5pt; }
+  h2 { margin: 15pt 0 5pt; font-size: 13pt; }
+  header p { margin: 0; }
+  .subtitle { font-size: 11pt; }
+  .small { font-size: 8pt; }
+  .draft { margin-top: 10pt; padding: 5pt; border: 1pt dashed #8a4b00; color: #8a4b00; text-align: center; }
+  .columns { display: flex; justify-content: space-between; margin-top: 12pt; }
+  .columns > div { width: 48.5%; }
+  .party { padding: 8pt 10pt; border: 0.5pt solid #8c8680; }
+  .party .row { padding: 1pt 0; border: 0; font-size: 9pt; }
+  .party .label { width: 38%; }
+  .role { font-size: 8pt; letter-spacing: 1pt; text-transform: uppercase; }
+  .name { min-height: 18pt; margin-bottom: 3pt; font-size: 13pt; font-weight: bold; }
+  .row { display: flex; padding: 2.5pt 0; border-bottom: 0.5pt solid #e2dfdb; }
+  .label { flex: none; width: 47%; padding-right: 8pt; }
+  .value { flex: 1; font-weight: bold; }
+  .party .value { font-weight: normal; }
+  .blank { display: block; height: 18pt; border-bottom: 0.5pt solid #1c1917; }
+  .note { padding: 2.5pt 0; border-bottom: 0.5pt solid #e2dfdb; }
+  .note .secondary { break-after: avoid; page-break-after: avoid; }
+  .clause { position: relative; margin: 6pt 0 5pt; padding-left: 20pt; text-align: justify; }
+  .clause span { position: absolute; left: 0; }
+  .closing { padding-top: 14pt; }
+  .signature { height: 64pt; border-bottom: 0.75pt solid #1c1917; margin-bottom: 3pt; }
+  .signature svg { display: block; width: 100%; height: 62pt; }
+  .hash { margin-top: 14pt; }
+`
+
+const renderText = (text: string): Html =>
+  text ? renderMultiline(text) : html`<span class="blank"></span>`
+
+const renderBlock = (block: Block, clauses: Block[] = []): Html => {
+  switch (block.kind) {
+    case 'row':
+      return html`<div class="row keep-together">
+        <div class="label secondary">${block.label}</div>
+        <div class="value">${renderText(block.text)}</div>
+      </div>`
+    case 'note':
+      return html`<div class="note">
+        <div class="secondary">${block.label}</div>
+        <div>${renderText(block.text)}</div>
+      </div>`
+    case 'clause':
+      return html`<p class="clause"><span>(${clauses.indexOf(block) + 1})</span> ${block.text}</p>`
+  }
+}
+
+const renderParty = ({ heading, name, blocks }: Schemas['ContentParty']): Html =>
+  html`<div class="party">
+    <div class="role secondary">${heading}</div>
+    <div class="name">${renderText(name)}</div>
+    ${blocks.map((block) => renderBlock(block))}
+  </div>`
+
+const renderSection = ({ number, heading, blocks }: Schemas['ContentSection']): Html => {
+  const clauses = blocks.filter(({ kind }) => kind === 'clause')
+  return html`<h2>§ ${number} ${heading}</h2>
+    ${blocks.map((block) => renderBlock(block, clauses))}`
+}
+
+const renderSignature = ({
+  label,
+  name,
+  strokes,
+  signedAtText,
+}: Schemas['ContentSignature']): Html =>
+  html`<div>
+    <div class="signature">
+      ${
+        strokes &&
+        html`<svg viewBox="${buildViewBox(strokes)}" preserveAspectRatio="xMinYMax meet">
+          <path
+            d="${buildSignaturePath(strokes)}"
+            fill="none"
+            stroke="#14213d"
+            stroke-width="${STROKE_WIDTH}"
+            stroke-linecap="round"
+            stroke-linejoin="round"
+          />
+        </svg>`
+      }
+    </div>
+    <div><b>${name}</b></div>
+    <div class="small secondary">${label} · ${signedAtText ?? 'Ort, Datum, Unterschrift'}</div>
+  </div>`
+
+export const buildContractDocument = (content: ContractContent): PdfContent => ({
+  title: content.documentTitle,
+  styles: STYLES,
+  body: html`<header>
+      <h1>${content.title}</h1>
+      <p class="subtitle">${content.subtitle}</p>
+      <p class="small secondary">${content.reference}</p>
+    </header>
+    ${content.isDraft && html`<div class="draft"><b>Entwurf</b> – gilt erst mit den Unterschriften beider Parteien</div>`}
+    <div class="columns">${content.parties.map(renderParty)}</div>
+    ${content.sections.map(renderSection)}
+    <div class="closing keep-together">
+      ${content.soloNote && html`<p>${content.soloNote}</p>`}
+      <div class="columns">${content.signatures.map(renderSignature)}</div>
+      <p class="hash small secondary">Prüfsumme des Inhalts (SHA-256): ${content.contentHash}</p>
+    </div>`,
+})

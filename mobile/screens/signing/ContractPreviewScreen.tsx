@@ -1,0 +1,74 @@
+import { useCallback, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import ButtonRow from '@/components/ButtonRow'
+import PdfPreview from '@/components/PdfPreview'
+import Screen from '@/components/Screen'
+import { useAction } from '@/hooks/useAction'
+import { useFileUri } from '@/hooks/useFileUri'
+import type { ScreenProps } from '@/navigation/types'
+import { fetchContractContent, fetchSaleNotice } from '@/services/contractService'
+import type { ContractContent } from '@/services/contractTypes'
+import { setStepDone } from '@/stores/afterSale'
+import { printContent, saveContent } from '@/stores/contractDocuments'
+import { findDocumentBySource, sharePdf, useDocuments } from '@/stores/documents'
+import { showToast } from '@/utils/toast'
+
+const STEP_BY_NOTICE = {
+  registrationOffice: 'notifyRegistrationOffice',
+  insurer: 'notifyInsurer',
+} as const
+
+const ContractPreviewScreen = ({ route: { params } }: ScreenProps<'ContractPreview'>) => {
+  const { t } = useTranslation()
+  const documents = useDocuments()
+  const [content, setContent] = useState<ContractContent>()
+  const file = useFileUri(
+    useCallback(async () => {
+      const fetchedContent = await ('notice' in params
+        ? fetchSaleNotice(params.contractId, params.notice)
+        : fetchContractContent(params.contractId, params.stage, params.version))
+      setContent(fetchedContent)
+      return printContent(fetchedContent)
+    }, [params]),
+  )
+
+  const share = useAction(async (uri: string, { documentTitle }: ContractContent) => {
+    await sharePdf(uri, documentTitle)
+    if ('notice' in params) {
+      await setStepDone(params.contractId, STEP_BY_NOTICE[params.notice])
+    }
+  })
+  const save = useAction(async (uri: string, savedContent: ContractContent) => {
+    await saveContent(savedContent, uri)
+    showToast(t('signing.preview.saved'))
+  })
+
+  const renderFooter = () => {
+    const { uri } = file
+    if (!uri || !content) {
+      return null
+    }
+    const shareButton = {
+      icon: 'export-variant',
+      label: t('common.share'),
+      isLoading: share.isPending,
+      onPress: () => share.run(uri, content),
+    } as const
+    const saveButton = {
+      label: t('common.save'),
+      isLoading: save.isPending,
+      onPress: () => save.run(uri, content),
+    }
+    const canSave = content.sourceId && !findDocumentBySource(documents, content.sourceId)
+    return <ButtonRow primary={shareButton} secondary={canSave ? saveButton : undefined} />
+  }
+
+  return (
+    <Screen title={t('signing.preview.title')} isScrollable={false} footer={renderFooter()}>
+      <PdfPreview file={file} />
+    </Screen>
+  )
+}
+
+export default ContractPreviewScreen
