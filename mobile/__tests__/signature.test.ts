@@ -1,0 +1,62 @@
+import { compareBlocks } from '@/utils/contentChanges'
+import { buildViewBox, isMoreThanDot, STROKE_WIDTH } from '@/utils/signature'
+
+describe('a signature', () => {
+  test('of 300 × 100 on a larger pad is cropped to its strokes', () => {
+    const strokes = [
+      [
+        [250, 130],
+        [400, 230],
+      ],
+      [
+        [420, 150],
+        [550, 180],
+      ],
+    ]
+
+    const [, , width, height] = buildViewBox(strokes).split(' ').map(Number)
+
+    expect([width - 2 * STROKE_WIDTH, height - 2 * STROKE_WIDTH]).toEqual([300, 100])
+  })
+
+  test('of scattered dots is not accepted', () => {
+    expect(
+      isMoreThanDot([
+        [[10, 10]],
+        [
+          [200, 90],
+          [201, 91],
+        ],
+      ]),
+    ).toBe(false)
+  })
+
+  test('of one short line is accepted', () => {
+    expect(
+      isMoreThanDot([
+        [
+          [10, 10],
+          [30, 10],
+        ],
+      ]),
+    ).toBe(true)
+  })
+})
+
+describe('the comparison with the last review', () => {
+  const price = { key: 'payment.price', kind: 'row', label: 'Kaufpreis', text: '12.500' }
+
+  test('reports the previous text of a changed block', () => {
+    const changes = compareBlocks([price], [{ ...price, text: '13.500' }])
+
+    expect([...changes.previousTextByKey]).toEqual([['payment.price', '12.500']])
+  })
+
+  test('reports an added block', () => {
+    expect([...compareBlocks([], [price]).previousTextByKey]).toEqual([['payment.price', null]])
+  })
+
+  test('reports a removed block', () => {
+    expect(compareBlocks([price], []).removedBlocks).toEqual([price])
+  })
+})
