@@ -18,4 +18,10 @@ settings = DevSettings()
 prepare_database(settings.database_url, reset=arguments.reset)
 app = create_dev_app(settings)
 asyncio.run(seed_database(app.state.context))
-uvicorn.run(app, host=settings.api_host, port=settings.api_port, access_log=False)
+uvicorn.run(
+    app,
+    host=settings.api_host,
+    port=settings.api_port,
+    access_log=False,
+    log_level=settings.log_level,
+)

@@ -19,6 +19,7 @@ class DevSettings(Settings):
     # Loopback by default, because the /dev routes sign anybody in.
     api_host: str = "127.0.0.1"
     api_port: int = 8000
+    log_level: str = "info"
     passkey_domain: str | None = "localhost"
     # The browser preview.
     passkey_extra_origins: list[str] = ["http://localhost:8082"]  # noqa: RUF012
