@@ -2,7 +2,7 @@
 
 import logging
 import re
-from datetime import UTC, datetime, timedelta
+from datetime import timedelta
 from typing import Any
 
 import httpx
@@ -95,7 +95,7 @@ class PlayStore:
         self.service_account = service_account
         self.http_client = http_client
         self.access_token = ""
-        self.access_token_expires_at = datetime.min.replace(tzinfo=UTC)
+        self.access_token_expires_at = get_current_time()
 
     async def verify_receipt(self, receipt: str) -> StoreSubscription:
         """`receipt` is a purchase token. Google resolves it only under the app's package name."""
