@@ -1,0 +1,264 @@
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native'
+import { openURL } from 'expo-linking'
+
+import { STORE_PURCHASE } from '@/__tests__/support/fakes/billing'
+import { createErrorReply, mockApi, NETWORK_FAILURE } from '@/__tests__/support/mockApi'
+import { openScreen, renderApp } from '@/__tests__/support/renderApp'
+import { signIn } from '@/__tests__/support/session'
+import { getDevice } from '@/device/registry'
+import { requirePremium } from '@/navigation/requirePremium'
+import { navigationRef } from '@/navigation/stack'
+import { useIsOnline } from '@/stores/connectivity'
+import { useSession } from '@/stores/session'
+
+jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openURL: jest.fn() }))
+jest.mock('@/config/env', () => ({
+  env: { premiumProductId: 'premium_yearly', termsUrl: 'https://example.org/terms' },
+}))
+
+const FREE_STATUS = {
+  isPremium: false,
+  premiumExpiresAt: null,
+  store: null,
+  willRenew: false,
+  configuredStores: ['appStore'],
+}
+const PREMIUM_STATUS = {
+  ...FREE_STATUS,
+  isPremium: true,
+  premiumExpiresAt: '2028-01-10T12:00:00Z',
+  store: 'appStore',
+  willRenew: true,
+}
+
+const getStore = () => getDevice().billing.store
+const queryBuyButton = () => screen.queryByRole('button', { name: 'Subscribe to Premium' })
+const pressButton = async (name) =>
+  userEvent.press(await screen.findByRole('button', { name, disabled: false }))
+
+/** An accepted receipt changes the status, as on the server. */
+const startApp = async (routeOverrides = {}) => {
+  const routes = {
+    'GET /billing/status': FREE_STATUS,
+    'POST /billing/receipts': () => (routes['GET /billing/status'] = PREMIUM_STATUS),
+    ...routeOverrides,
+  }
+  mockApi(routes)
+  await signIn()
+  await renderApp()
+}
+
+/** Returns a mock that receives the result of `requirePremium` and the route shown by then. */
+const startPremiumAction = async () => {
+  const onResolve = jest.fn()
+  await act(async () => {
+    void requirePremium().then((result) => onResolve(result, navigationRef.getCurrentRoute().name))
+  })
+  return onResolve
+}
+
+const openPaywall = async (routeOverrides) => {
+  await startApp(routeOverrides)
+  return startPremiumAction()
+}
+
+describe('requirePremium', () => {
+  test('resolves true without the paywall for a premium user', async () => {
+    const onResolve = await openPaywall({ 'GET /billing/status': PREMIUM_STATUS })
+
+    expect(onResolve).toHaveBeenCalledWith(true, 'Garage')
+  })
+
+  test('resolves true once the paywall has closed after a purchase', async () => {
+    const onResolve = await openPaywall()
+
+    await pressButton('Subscribe to Premium')
+
+    await waitFor(() => expect(onResolve).toHaveBeenCalledWith(true, 'Garage'))
+  })
+
+  test('resolves false when the user goes back', async () => {
+    const onResolve = await openPaywall()
+
+    await pressButton('Back')
+
+    await waitFor(() => expect(onResolve).toHaveBeenCalledWith(false, 'Garage'))
+  })
+
+  test('resolves false for the second call of a double tap', async () => {
+    await openPaywall()
+
+    const onSecondResolve = await startPremiumAction()
+
+    expect(onSecondResolve).toHaveBeenCalledWith(false, 'Paywall')
+  })
+})
+
+describe('paywall', () => {
+  test.each([
+    ['P1Y', 'per year'],
+    ['P3M', 'every 3 months'],
+  ])("states the store's price for the period %s", async (billingPeriod, expectedPeriod) => {
+    getStore().getProduct.mockResolvedValue({ displayPrice: 'CHF 30.00', billingPeriod })
+
+    await openPaywall()
+
+    const expectedTerms = new RegExp(`costs CHF 30.00 ${expectedPeriod}.*renews automatically`)
+    expect(await screen.findByText(expectedTerms)).toBeOnTheScreen()
+  })
+
+  test('opens the configured terms', async () => {
+    await openPaywall()
+
+    await userEvent.press(screen.getByRole('link', { name: 'Terms of use' }))
+
+    expect(openURL).toHaveBeenCalledWith('https://example.org/terms')
+  })
+
+  test("attaches the user's ID to the purchase", async () => {
+    await openPaywall()
+
+    await pressButton('Subscribe to Premium')
+
+    expect(getStore().purchase).toHaveBeenCalledWith('premium_yearly', 'user-1')
+  })
+
+  test('disables the button while the store is slow', async () => {
+    getStore().purchase.mockReturnValue(new Promise(() => {}))
+    await openPaywall()
+
+    await pressButton('Subscribe to Premium')
+
+    expect(queryBuyButton()).toBeDisabled()
+  })
+
+  test('stays open when the store refuses', async () => {
+    getStore().purchase.mockRejectedValue(new Error('Billing unavailable'))
+    await openPaywall()
+
+    await pressButton('Subscribe to Premium')
+
+    expect(await screen.findByText(/The store declined the purchase/)).toBeOnTheScreen()
+    expect(queryBuyButton()).toBeEnabled()
+  })
+
+  test("shows the server's refusal of a receipt", async () => {
+    await openPaywall({ 'POST /billing/receipts': createErrorReply(409, 'Another account.') })
+
+    await pressButton('Subscribe to Premium')
+
+    expect(await screen.findByText('Another account.')).toBeOnTheScreen()
+  })
+
+  test('says that a cancelled purchase cost nothing', async () => {
+    getStore().purchase.mockResolvedValue({ state: 'cancelled' })
+    await openPaywall()
+
+    await pressButton('Subscribe to Premium')
+
+    expect(await screen.findByText(/You were not charged/)).toBeOnTheScreen()
+  })
+
+  test('continues the action when a pending purchase completes', async () => {
+    getStore().purchase.mockResolvedValue({ state: 'pending' })
+    const onResolve = await openPaywall()
+    await pressButton('Subscribe to Premium')
+    await screen.findByText(/waiting for payment or approval/)
+    getStore().listUnfinishedPurchases.mockResolvedValue([STORE_PURCHASE])
+
+    await act(async () => getStore().emitPurchasesChanged())
+
+    await waitFor(() => expect(onResolve).toHaveBeenCalledWith(true, 'Garage'))
+  })
+
+  test('offers no second purchase while the first is unconfirmed', async () => {
+    await openPaywall({ 'POST /billing/receipts': NETWORK_FAILURE })
+
+    await pressButton('Subscribe to Premium')
+
+    expect(await screen.findByText(/The store has your purchase/)).toBeOnTheScreen()
+    expect(queryBuyButton()).toBeNull()
+  })
+
+  test('continues the action after a restore', async () => {
+    getStore().listOwnedPurchases.mockResolvedValue([STORE_PURCHASE])
+    const onResolve = await openPaywall()
+
+    await pressButton('Restore purchases')
+
+    await waitFor(() => expect(onResolve).toHaveBeenCalledWith(true, 'Garage'))
+  })
+
+  test('says when there is nothing to restore', async () => {
+    await openPaywall()
+
+    await pressButton('Restore purchases')
+
+    expect(await screen.findByText(/has no active subscription/)).toBeOnTheScreen()
+  })
+
+  test('offers no purchase that the server cannot verify', async () => {
+    await openPaywall({ 'GET /billing/status': { ...FREE_STATUS, configuredStores: [] } })
+
+    expect(await screen.findByText(/cannot be bought right now/)).toBeOnTheScreen()
+    expect(queryBuyButton()).toBeNull()
+  })
+
+  test('offers the purchase after a retry reaches the store', async () => {
+    getStore().getProduct.mockRejectedValueOnce(new Error('Service disconnected'))
+    await openPaywall()
+
+    await pressButton('Try again')
+
+    await waitFor(() => expect(queryBuyButton()).toBeEnabled())
+  })
+
+  test('asks for a connection while offline', async () => {
+    await openPaywall()
+
+    await act(async () => useIsOnline.setState(false, true))
+
+    expect(screen.getByText(/You are offline/)).toBeOnTheScreen()
+  })
+
+  test('names the end date of a lapsed subscription', async () => {
+    const lapsedStatus = { ...FREE_STATUS, premiumExpiresAt: '2026-12-27T12:00:00Z' }
+
+    await openPaywall({ 'GET /billing/status': lapsedStatus })
+
+    expect(await screen.findByText(/ended on 27 Dec 2026/)).toBeOnTheScreen()
+  })
+})
+
+test('a purchase left unfinished is submitted at launch', async () => {
+  getStore().listUnfinishedPurchases.mockResolvedValue([STORE_PURCHASE])
+
+  await startApp()
+
+  await waitFor(() => expect(useSession.getState().user.isPremium).toBe(true))
+})
+
+describe('subscription section', () => {
+  test.each([
+    [PREMIUM_STATUS, 'Renews on 10 Jan 2028'],
+    [{ ...PREMIUM_STATUS, willRenew: false }, 'Runs until 10 Jan 2028'],
+    [{ ...FREE_STATUS, premiumExpiresAt: '2026-12-27T12:00:00Z' }, 'Ended on 27 Dec 2026'],
+  ])('describes status %#', async (status, expectedText) => {
+    await startApp({ 'GET /billing/status': status })
+
+    await openScreen('Settings')
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen()
+  })
+
+  test('links to the store that sold the subscription', async () => {
+    await startApp({ 'GET /billing/status': { ...PREMIUM_STATUS, store: 'playStore' } })
+    await openScreen('Settings')
+
+    await pressButton(/Manage subscription/)
+
+    expect(openURL).toHaveBeenCalledWith('https://play.google.com/store/account/subscriptions')
+  })
+})
+
+afterEach(() => act(async () => useIsOnline.setState(true, true)))
