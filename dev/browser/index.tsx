@@ -4,6 +4,7 @@ import Constants from 'expo-constants'
 import App from '@/App'
 
 import DevPanel from '../panel/DevPanel'
+import { setSampleLegalLinks } from '../standIns/legalLinks'
 import { browserDevice } from './browserDevice'
 import PermissionsSection from './PermissionsSection'
 
@@ -23,4 +24,5 @@ const BrowserApp = () => (
   </>
 )
 
+setSampleLegalLinks()
 registerRootComponent(BrowserApp)

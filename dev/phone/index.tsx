@@ -7,6 +7,7 @@ import { nativeDevice } from '@/device/nativeDevice'
 import DevPanel from '../panel/DevPanel'
 import { billingStandIn } from '../standIns/billing'
 import { crashReporterStandIn } from '../standIns/crashReporter'
+import { setSampleLegalLinks } from '../standIns/legalLinks'
 
 const bundlerHost = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost'
 const apiUrl = `http://${bundlerHost}:${Constants.expoConfig?.extra?.apiPort}`
@@ -19,4 +20,5 @@ const PhoneApp = () => (
   </>
 )
 
+setSampleLegalLinks()
 registerRootComponent(PhoneApp)
