@@ -122,7 +122,7 @@ describe('passkeys screen', () => {
 
     await pressButton('Remove')
 
-    await screen.findByText(/You need a connection/)
+    await screen.findByText(/This needs a connection/)
     expect(screen.getByText('Pixel 9')).toBeOnTheScreen()
   })
 })
