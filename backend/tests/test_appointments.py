@@ -1,0 +1,83 @@
+import pytest
+
+from tests.garage_records import build_appointment_body, list_items, post_appointment, post_vehicle
+
+
+@pytest.fixture
+async def client(create_account):
+    return (await create_account()).client
+
+
+@pytest.fixture
+async def vehicle_id(client):
+    return (await post_vehicle(client))["id"]
+
+
+async def test_new_appointment_is_open_and_reminds(client, vehicle_id):
+    body = build_appointment_body(vehicle_id)
+
+    response = await client.post("/appointments", json=body)
+
+    defaults = {
+        "done": False,
+        "isReminderEnabled": True,
+        "repeatIntervalMonths": None,
+        "note": None,
+    }
+    assert response.json() == body | defaults
+
+
+@pytest.mark.parametrize(
+    ("field", "value"),
+    [
+        ("remindDaysBefore", -1),
+        ("remindDaysBefore", 61),
+        ("repeatIntervalMonths", 0),
+        ("repeatIntervalMonths", 121),
+        ("type", "carWash"),
+        ("dueDate", "2027-02-30"),
+        ("note", "x" * 10_001),
+    ],
+    ids=lambda value: str(value)[:20],
+)
+async def test_invalid_value_is_refused_at_its_field(client, vehicle_id, field, value):
+    body = build_appointment_body(vehicle_id, **{field: value})
+
+    response = await client.post("/appointments", json=body)
+
+    assert response.status_code == 422
+    assert list(response.json()["fieldErrors"]) == [field]
+
+
+async def test_repeated_create_returns_the_first_result(client, vehicle_id):
+    appointment = await post_appointment(client, vehicle_id)
+
+    repeated = await post_appointment(client, vehicle_id, id=appointment["id"], type="service")
+
+    assert repeated == appointment
+    assert await list_items(client, "/appointments") == [appointment]
+
+
+async def test_update_changes_only_the_given_fields(client, vehicle_id):
+    appointment = await post_appointment(client, vehicle_id, isReminderEnabled=False, note="TÜV")
+
+    await client.patch(f"/appointments/{appointment['id']}", json={"done": True})
+
+    response = await client.get(f"/appointments/{appointment['id']}")
+    assert response.json() == appointment | {"done": True}
+
+
+async def test_list_filters_by_vehicle(client, vehicle_id):
+    appointment = await post_appointment(client, vehicle_id)
+    await post_appointment(client, (await post_vehicle(client))["id"])
+
+    assert await list_items(client, "/appointments", vehicleId=vehicle_id) == [appointment]
+
+
+async def test_delete_removes_only_that_appointment(client, vehicle_id):
+    deleted_appointment = await post_appointment(client, vehicle_id)
+    remaining_appointment = await post_appointment(client, vehicle_id)
+
+    await client.delete(f"/appointments/{deleted_appointment['id']}")
+
+    assert await list_items(client, "/appointments") == [remaining_appointment]
