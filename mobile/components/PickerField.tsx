@@ -22,13 +22,14 @@ const PickerField = ({ displayValue, icon, onPress, onClear, ...frameProps }: Pi
   const { t } = useTranslation()
   const colors = useColors()
   const { label, isReadOnly } = frameProps
+  const text = displayValue ?? (isReadOnly ? '' : t('common.select'))
   const isClearable = onClear && displayValue && !isReadOnly
 
   return (
     <FieldFrame {...frameProps}>
       <Pressable
         role="button"
-        aria-label={displayValue ? `${label}: ${displayValue}` : label}
+        aria-label={text ? `${label}: ${text}` : label}
         disabled={isReadOnly}
         onPress={() => {
           Keyboard.dismiss()
@@ -37,7 +38,7 @@ const PickerField = ({ displayValue, icon, onPress, onClear, ...frameProps }: Pi
         style={({ pressed }) => [styles.button, pressed && styles.pressed]}
       >
         <AppText variant="input" isSecondary={!displayValue} style={styles.value}>
-          {displayValue ?? (isReadOnly ? '' : t('common.select'))}
+          {text}
         </AppText>
         {!isReadOnly && !isClearable && <Icon name={icon} />}
       </Pressable>
