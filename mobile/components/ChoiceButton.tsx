@@ -1,4 +1,5 @@
 import { Pressable } from 'react-native'
+import type { StyleProp, ViewStyle } from 'react-native'
 
 import AppText from '@/components/AppText'
 import Icon from '@/components/Icon'
@@ -16,6 +17,7 @@ interface ChoiceButtonProps {
   icon?: IconName
   tone?: Tone
   isReadOnly?: boolean
+  style?: StyleProp<ViewStyle>
 }
 
 const ChoiceButton = ({
@@ -26,6 +28,7 @@ const ChoiceButton = ({
   icon,
   tone = 'accent',
   isReadOnly = false,
+  style,
 }: ChoiceButtonProps) => {
   const styles = useStyles()
   const colors = useColors()
@@ -48,6 +51,7 @@ const ChoiceButton = ({
         isReadOnly && styles.readOnly,
         isSelected && [styles.selected, { backgroundColor: fill, borderColor: text }],
         pressed && styles.pressed,
+        style,
       ]}
     >
       {icon && <Icon name={icon} size={18} color={color} />}

@@ -26,6 +26,8 @@ interface ChoiceGroupProps<T> {
   hint?: string
   isReadOnly?: boolean
   trailing?: ReactNode
+  /** Lays the choices out in equal columns; by default each takes the width of its label. */
+  columnCount?: number
 }
 
 const ChoiceGroup = <T extends string | number | boolean>({
@@ -38,8 +40,13 @@ const ChoiceGroup = <T extends string | number | boolean>({
   hint,
   isReadOnly,
   trailing,
+  columnCount,
 }: ChoiceGroupProps<T>) => {
   const isMultiple = Array.isArray(value)
+  // Just too wide for one more column; the choices then grow to fill the row.
+  const choiceStyle = columnCount
+    ? ({ flexBasis: `${100 / (columnCount + 1)}%` } as const)
+    : undefined
 
   return (
     <View style={styles.group}>
@@ -59,6 +66,7 @@ const ChoiceGroup = <T extends string | number | boolean>({
             isSelected={isMultiple ? value.includes(choiceValue) : value === choiceValue}
             isReadOnly={isReadOnly}
             onPress={() => onSelect(choiceValue)}
+            style={choiceStyle}
             {...choice}
           />
         ))}
