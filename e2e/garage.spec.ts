@@ -69,7 +69,7 @@ test('acceptance check 4: a 7-day reminder is scheduled in 3 days at 09:00', asy
   await openTab(page, 'Calendar')
 
   await pressButton(page, 'Appointment')
-  await page.getByRole('radio', { name: 'Inspection (HU)' }).click()
+  await page.getByRole('radio', { name: 'Inspection' }).click()
   await pickDate(page, 'Due on', getDateInDays(10))
   await page.getByRole('radio', { name: '7 days' }).click()
   await pressButton(page, 'Save')
@@ -109,6 +109,25 @@ test('a second phone in another time zone reminds at its own 09:00', async ({ op
   await pressButton(page, /Allow notifications/)
 
   await expect.poll(() => listNotificationTimes(page)).toEqual([`${getDateInDays(3)} 09:00:00`])
+})
+
+test('a date entered after midnight in Berlin is the same date in Los Angeles', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone({ tier: 'free' })
+  await postVehicle(phone)
+  await phone.page.clock.setSystemTime('2027-01-10T23:30:00Z')
+  await openTab(phone.page, 'Calendar')
+  await pressButton(phone.page, 'Appointment')
+  await pressButton(phone.page, /^Due on/)
+  await pressButton(phone.page, 'Done')
+  await pressButton(phone.page, 'Save')
+  await expect.poll(() => listItems(phone, '/appointments')).toHaveLength(1)
+
+  const { page } = await openPhone({ email: phone.email, timezoneId: 'America/Los_Angeles' })
+  await openInspection(page)
+
+  await expect(page.getByText('Monday, 11 January 2027')).toBeVisible()
 })
 
 test('two phones that complete the same appointment create one next occurrence', async ({

@@ -55,7 +55,7 @@ defineTour('calendar', async ({ openPhone, capture, texts }) => {
   await capture(seededPage, 'selected-day')
   await pressButton(seededPage, calendar.addAppointment)
   await capture(seededPage, 'form')
-  await pressButton(seededPage, calendar.fields.vehicle)
+  await pressButton(seededPage, new RegExp(`^${calendar.fields.vehicle}:`))
   await capture(seededPage, 'vehicle-picker')
 
   const phone = await openPhone({ tier: 'free', deniedPermissions: ['notifications'] })
@@ -70,7 +70,7 @@ defineTour('calendar', async ({ openPhone, capture, texts }) => {
   await capture(page, 'empty-denied')
 
   await pressButton(page, calendar.addAppointment)
-  await pressButton(page, new RegExp(`^${calendar.tyreChange}`))
+  await pressButton(page, calendar.form.tyreChangeTemplate)
   await pickDate(page, calendar.fields.dueDate, getDateInDays(20))
   await page.getByRole('radio', { name: calendar.form.customValue }).first().click()
   await getField(page, calendar.reminder.customLabel).fill('90')

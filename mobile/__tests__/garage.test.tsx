@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native'
 import * as Linking from 'expo-linking'
 
@@ -115,9 +116,12 @@ describe('vehicle form', () => {
   test('tapping Save twice creates one vehicle', async () => {
     await openApp([])
     await fillNewVehicle()
-    const saveButton = screen.getByRole('button', { name: 'Save' })
+    const diskWrite = Promise.withResolvers()
+    AsyncStorage.multiSet.mockReturnValueOnce(diskWrite.promise)
 
-    await act(() => Promise.all([fireEvent.press(saveButton), fireEvent.press(saveButton)]))
+    await pressButton('Save')
+    await pressButton('Save')
+    await act(() => diskWrite.resolve())
 
     await screen.findByText('When is the next inspection?')
     expect(vehicles.getRecords()).toHaveLength(1)
@@ -256,7 +260,7 @@ describe('appointment form', () => {
   test('the tyre-change shortcut fills the form', async () => {
     await openNewAppointment()
 
-    await pressButton(/Tyre change/)
+    await pressButton('Template: tyre change')
     await pressButton('Save')
 
     await screen.findByText('Appointment saved')

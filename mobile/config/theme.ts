@@ -74,7 +74,7 @@ export const objectColors = {
 
 export const paintColors = {
   black: '#26272b',
-  grey: '#55647a',
+  grey: '#5b6573',
   silver: '#b4bac2',
   white: '#f3f2ef',
   blue: '#1f5fbf',

@@ -19,6 +19,8 @@ export default {
     today: 'heute',
     tomorrow: 'morgen',
     inDays: 'in {{count}} Tagen',
+    inMonths_one: 'in {{count}} Monat',
+    inMonths_other: 'in {{count}} Monaten',
     overdue: 'fällig',
     overdueDays_one: 'seit gestern fällig',
     overdueDays_other: 'seit {{count}} Tagen fällig',
@@ -43,7 +45,8 @@ export default {
   form: {
     addTitle: 'Neuer Termin',
     editTitle: 'Termin bearbeiten',
-    tyreChangeHint: 'Vorlage: alle 6 Monate',
+    inspectionChoice: 'HU (TÜV)',
+    tyreChangeTemplate: 'Vorlage: Reifenwechsel',
     inspectionHint: 'Die HU gilt bis zum Ende des Monats auf der Plakette.',
     otherNoteHint: 'Die erste Zeile wird zum Titel des Termins.',
     customValue: 'Andere',

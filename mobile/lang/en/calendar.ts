@@ -21,6 +21,8 @@ export default {
     today: 'today',
     tomorrow: 'tomorrow',
     inDays: 'in {{count}} days',
+    inMonths_one: 'in {{count}} month',
+    inMonths_other: 'in {{count}} months',
     overdue: 'overdue',
     overdueDays_one: 'due yesterday',
     overdueDays_other: '{{count}} days overdue',
@@ -45,7 +47,8 @@ export default {
   form: {
     addTitle: 'New appointment',
     editTitle: 'Edit appointment',
-    tyreChangeHint: 'Template: every 6 months',
+    inspectionChoice: 'Inspection',
+    tyreChangeTemplate: 'Template: tyre change',
     inspectionHint: 'The HU is valid until the end of the month on the sticker.',
     otherNoteHint: 'The first line becomes the title of the appointment.',
     customValue: 'Custom',

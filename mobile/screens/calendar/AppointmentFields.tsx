@@ -2,6 +2,7 @@ import { Controller, useWatch } from 'react-hook-form'
 import type { UseFormReturn } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
+import Button from '@/components/Button'
 import Card from '@/components/Card'
 import ChoiceGroup from '@/components/ChoiceGroup'
 import DateField from '@/components/DateField'
@@ -12,19 +13,27 @@ import { ICON_BY_TYPE } from '@/screens/calendar/appointmentAppearance'
 import IntervalField from '@/screens/calendar/IntervalField'
 import VehicleField from '@/screens/calendar/VehicleField'
 import type { AppointmentType } from '@/services/appointmentService'
+import { getNextTyreChangeDate } from '@/utils/appointments'
+import { getToday } from '@/utils/dates'
 import { formatDate } from '@/utils/format'
 import { getReminderTime } from '@/utils/reminders'
 
 const TYPES = Object.keys(ICON_BY_TYPE) as AppointmentType[]
+const TYRE_CHANGE_INTERVAL_MONTHS = '6'
 
 const getSuggestedInterval = (type: AppointmentType): string | null =>
   buildAppointmentInput({ type }).repeatIntervalMonths
 
 interface AppointmentFieldsProps {
   form: UseFormReturn<AppointmentFormInput, unknown, AppointmentFormOutput>
+  /** Offers the tyre-change template. */
+  hasTemplate: boolean
 }
 
-const AppointmentFields = ({ form: { control, setValue } }: AppointmentFieldsProps) => {
+const AppointmentFields = ({
+  form: { control, getValues, setValue },
+  hasTemplate,
+}: AppointmentFieldsProps) => {
   const { t } = useTranslation()
   const [type, dueDate, typedLeadTime, intervalMonths] = useWatch({
     control,
@@ -37,6 +46,16 @@ const AppointmentFields = ({ form: { control, setValue } }: AppointmentFieldsPro
       setValue('repeatIntervalMonths', getSuggestedInterval(nextType), { shouldDirty: true })
     }
     setValue('type', nextType, { shouldDirty: true })
+  }
+
+  const applyTyreChange = (): void => {
+    const { dueDate, note } = getValues()
+    const title = t('calendar.tyreChange')
+    const options = { shouldDirty: true, shouldValidate: true }
+    setValue('type', 'other', options)
+    setValue('dueDate', dueDate || getNextTyreChangeDate(getToday()), options)
+    setValue('repeatIntervalMonths', TYRE_CHANGE_INTERVAL_MONTHS, options)
+    setValue('note', note.startsWith(title) ? note : `${title}\n${note}`.trim(), options)
   }
 
   const describeReminder = (): string | undefined => {
@@ -68,12 +87,23 @@ const AppointmentFields = ({ form: { control, setValue } }: AppointmentFieldsPro
           label={t('calendar.fields.type')}
           choices={TYPES.map((value) => ({
             value,
-            label: t(`calendar.types.${value}`),
+            label: t(
+              value === 'inspection' ? 'calendar.form.inspectionChoice' : `calendar.types.${value}`,
+            ),
             icon: ICON_BY_TYPE[value],
           }))}
           value={type}
+          columnCount={2}
           onSelect={selectType}
         />
+        {hasTemplate && (
+          <Button
+            variant="text"
+            icon="tire"
+            label={t('calendar.form.tyreChangeTemplate')}
+            onPress={applyTyreChange}
+          />
+        )}
         <Controller
           control={control}
           name="dueDate"

@@ -7,9 +7,6 @@ import { useTranslation } from 'react-i18next'
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller'
 
 import Button from '@/components/Button'
-import Card from '@/components/Card'
-import Icon from '@/components/Icon'
-import ListRow from '@/components/ListRow'
 import Screen from '@/components/Screen'
 import WriteStatus from '@/components/WriteStatus'
 import { useAction } from '@/hooks/useAction'
@@ -21,13 +18,9 @@ import AppointmentFields from '@/screens/calendar/AppointmentFields'
 import { addAppointment, appointments } from '@/stores/appointments'
 import { requestReminderPermission } from '@/stores/reminders'
 import { vehicles } from '@/stores/vehicles'
-import { getNextTyreChangeDate } from '@/utils/appointments'
-import { getToday } from '@/utils/dates'
 import { playHaptic } from '@/utils/haptics'
 import { pickChanges } from '@/utils/records'
 import { showToast } from '@/utils/toast'
-
-const TYRE_CHANGE_INTERVAL_MONTHS = '6'
 
 const getOnlyVehicleId = (): string | undefined => {
   const records = vehicles.getRecords()
@@ -50,17 +43,6 @@ const AppointmentFormScreen = ({
     ),
   })
   const allowLeaving = useDiscardGuard(form.formState.isDirty)
-
-  const applyTyreChange = (): void => {
-    const { dueDate, note } = form.getValues()
-    const title = t('calendar.tyreChange')
-    const options = { shouldDirty: true, shouldValidate: true }
-    playHaptic('selection')
-    form.setValue('type', 'other', options)
-    form.setValue('dueDate', dueDate || getNextTyreChangeDate(getToday()), options)
-    form.setValue('repeatIntervalMonths', TYRE_CHANGE_INTERVAL_MONTHS, options)
-    form.setValue('note', note.startsWith(title) ? note : `${title}\n${note}`.trim(), options)
-  }
 
   const saveAppointment = async (values: AppointmentFormOutput): Promise<void> => {
     if (original) {
@@ -93,18 +75,7 @@ const AppointmentFormScreen = ({
       footer={<Button label={t('common.save')} isLoading={save.isPending} onPress={save.run} />}
     >
       <WriteStatus recordId={appointmentId} />
-      {!original && !params?.prefill?.type && (
-        <Card isDivided>
-          <ListRow
-            icon="tire"
-            title={t('calendar.tyreChange')}
-            subtitle={t('calendar.form.tyreChangeHint')}
-            trailing={<Icon name="auto-fix" tone="accent" />}
-            onPress={applyTyreChange}
-          />
-        </Card>
-      )}
-      <AppointmentFields form={form} />
+      <AppointmentFields form={form} hasTemplate={!original && !params?.prefill?.type} />
     </Screen>
   )
 }

@@ -10,7 +10,7 @@ import type { CalendarDate } from '@/utils/dates'
 import { formatDate, joinDetails } from '@/utils/format'
 
 const MAX_DOT_COUNT = 3
-const CIRCLE_SIZE = 34
+const CIRCLE_SIZE = 38
 
 interface DayCellProps {
   date: CalendarDate
@@ -46,18 +46,21 @@ const DayCell = ({ date, isToday, isSelected, appointments, onPress }: DayCellPr
         >
           {parseCalendarDate(date).getDate()}
         </AppText>
-      </View>
-      <View style={styles.dots}>
-        {appointments.slice(0, MAX_DOT_COUNT).map(({ id, done }) => (
-          <View key={id} style={[styles.dot, done && styles.doneDot]} />
-        ))}
+        <View style={styles.dots}>
+          {appointments.slice(0, MAX_DOT_COUNT).map(({ id, done }) => (
+            <View
+              key={id}
+              style={[styles.dot, done && styles.doneDot, isToday && styles.todayDot]}
+            />
+          ))}
+        </View>
       </View>
     </Pressable>
   )
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  cell: { height: layout.touchTarget, alignItems: 'center', gap: 2, paddingTop: 2 },
+  cell: { height: layout.touchTarget, alignItems: 'center', justifyContent: 'center' },
   circle: {
     width: CIRCLE_SIZE,
     height: CIRCLE_SIZE,
@@ -70,9 +73,10 @@ const useStyles = createThemedStyles((colors) => ({
   selected: { borderColor: colors.text },
   today: { backgroundColor: colors.accent },
   todayText: { color: colors.onAccent },
-  dots: { flexDirection: 'row', gap: 2 },
+  dots: { position: 'absolute', bottom: 3, flexDirection: 'row', gap: 2 },
   dot: { width: 5, height: 5, borderRadius: 3, backgroundColor: colors.accent },
   doneDot: { backgroundColor: colors.tones.neutral.solid },
+  todayDot: { backgroundColor: colors.onAccent },
   pressed: { opacity: 0.5 },
 }))
 

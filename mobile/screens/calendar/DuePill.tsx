@@ -6,6 +6,8 @@ import { DUE_SOON_DAYS, getAppointmentTone } from '@/screens/calendar/appointmen
 import type { Appointment } from '@/services/appointmentService'
 import { countDaysUntil, formatDueDate } from '@/utils/appointments'
 
+const DAYS_PER_MONTH = 365.25 / 12
+
 interface DuePillProps {
   appointment: Appointment
   /** For places that do not show the date: names a distant date and the days overdue. */
@@ -17,7 +19,7 @@ const DuePill = ({ appointment, isDetailed = false }: DuePillProps) => {
   const today = useToday()
   const dayCount = countDaysUntil(appointment.dueDate, today)
 
-  const getLabel = (): string | null => {
+  const getLabel = (): string => {
     if (appointment.done) {
       return t('calendar.due.done')
     }
@@ -32,11 +34,12 @@ const DuePill = ({ appointment, isDetailed = false }: DuePillProps) => {
     if (dayCount <= DUE_SOON_DAYS) {
       return t('calendar.due.inDays', { count: dayCount })
     }
-    return isDetailed ? formatDueDate(appointment.dueDate, today) : null
+    return isDetailed
+      ? formatDueDate(appointment.dueDate, today)
+      : t('calendar.due.inMonths', { count: Math.round(dayCount / DAYS_PER_MONTH) })
   }
 
-  const label = getLabel()
-  return label ? <Pill label={label} tone={getAppointmentTone(appointment, today)} /> : null
+  return <Pill label={getLabel()} tone={getAppointmentTone(appointment, today)} />
 }
 
 export default DuePill

@@ -60,6 +60,7 @@ const IntervalField = ({
           { value: CUSTOM, label: t('calendar.form.customValue') },
         ]}
         value={isCustom ? CUSTOM : (value ?? OFF)}
+        columnCount={3}
         onSelect={selectChoice}
         hint={isCustom ? undefined : hint}
       />
