@@ -7,7 +7,8 @@ import {
 } from '@/__tests__/support/garage'
 import { signIn } from '@/__tests__/support/session'
 import { appointments, completeAppointment, reopenAppointment } from '@/stores/appointments'
-import { refreshGarage, removeVehicle } from '@/stores/garage'
+import { refreshGarage } from '@/stores/garage'
+import { vehicles } from '@/stores/vehicles'
 import { useQueuedWrites } from '@/stores/writeQueue'
 import {
   buildNextOccurrence,
@@ -106,7 +107,7 @@ test("removing a vehicle discards its appointments' queued writes", async () => 
   await loadAppointment({ repeatIntervalMonths: 12 })
   await completeAppointment(getAppointment())
 
-  await removeVehicle('vehicle-1')
+  await vehicles.deleteRecord('vehicle-1')
 
   expect(useQueuedWrites.getState().map(({ type }) => type)).toEqual(['vehicles'])
 })

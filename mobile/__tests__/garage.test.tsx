@@ -9,7 +9,7 @@ import {
   mockGarageApi,
   setClock,
 } from '@/__tests__/support/garage'
-import { createErrorReply, mockApi } from '@/__tests__/support/mockApi'
+import { createErrorReply, createPage, mockApi } from '@/__tests__/support/mockApi'
 import { openScreen, renderApp } from '@/__tests__/support/renderApp'
 import { signIn } from '@/__tests__/support/session'
 import { getDevice } from '@/device/registry'
@@ -90,6 +90,16 @@ describe('garage', () => {
     expect(await screen.findByRole('button', { name: /Opel Corsa/ })).toHaveTextContent(
       /Not saved: Unknown make/,
     )
+  })
+
+  test('a card shows the higher mileage of a service entry', async () => {
+    const entries = createPage([
+      { id: 'entry-1', vehicleId: 'vehicle-1', date: '2027-01-04', mileageKm: 90_000 },
+    ])
+
+    await openApp([createVehicle()], [], { 'GET /service-entries': entries })
+
+    expect(await screen.findByText(/90,000\skm/)).toBeOnTheScreen()
   })
 
   test('the detail shows the registration data', async () => {

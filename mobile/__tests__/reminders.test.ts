@@ -10,9 +10,10 @@ import {
 import { signIn } from '@/__tests__/support/session'
 import { getDevice } from '@/device/registry'
 import { appointments } from '@/stores/appointments'
-import { refreshGarage, removeVehicle } from '@/stores/garage'
+import { refreshGarage } from '@/stores/garage'
 import { reconcileReminders } from '@/stores/reminders'
 import { endSession } from '@/stores/session'
+import { vehicles } from '@/stores/vehicles'
 import { toCalendarDate } from '@/utils/dates'
 
 const NOW = '2027-01-10T12:00:00Z'
@@ -118,7 +119,7 @@ test('a failed reconciliation is repaired by the next', async () => {
 
 test.each([
   ['the appointment', () => appointments.deleteRecord(APPOINTMENT_ID)],
-  ['its vehicle', () => removeVehicle('vehicle-1')],
+  ['its vehicle', () => vehicles.deleteRecord('vehicle-1')],
 ])('deleting %s cancels the notification', async (_description, deleteRecord) => {
   await launchWith([createAppointment()])
 

@@ -76,10 +76,12 @@ export const reopenAppointment = async (appointment: Appointment): Promise<void>
   }
 }
 
-/** The server deletes a vehicle's appointments with it, so their queued writes are obsolete. */
-export const discardAppointmentWrites = (vehicleId: string): Promise<void> =>
+// The server deletes a vehicle's appointments with it, so their queued writes are obsolete. Cached
+// ones are hidden by `joinVehicles` and leave with the next refresh.
+vehicles.addDeleteListener((vehicleId) =>
   discardWrites(
     useQueuedWrites
       .getState()
       .filter(({ type, partitionKey }) => type === COLLECTION_NAME && partitionKey === vehicleId),
-  )
+  ),
+)

@@ -1,5 +1,4 @@
-/** Operations that span vehicles and appointments. */
-import { appointments, discardAppointmentWrites } from '@/stores/appointments'
+import { appointments } from '@/stores/appointments'
 import { vehicles } from '@/stores/vehicles'
 
 export const refreshGarage = async (): Promise<void> => {
@@ -10,10 +9,4 @@ export const useHasGarageLoaded = (): boolean => {
   const haveVehiclesLoaded = vehicles.cache.useHasLoaded()
   const haveAppointmentsLoaded = appointments.cache.useHasLoaded()
   return haveVehiclesLoaded && haveAppointmentsLoaded
-}
-
-/** The cached appointments are hidden at once and leave the cache with the next refresh. */
-export const removeVehicle = async (vehicleId: string): Promise<void> => {
-  await discardAppointmentWrites(vehicleId)
-  await vehicles.deleteRecord(vehicleId)
 }

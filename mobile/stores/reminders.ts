@@ -3,6 +3,7 @@ import { shallow } from 'zustand/shallow'
 
 import type { NotificationPermission } from '@/device/notifications'
 import { getDevice } from '@/device/registry'
+import { reportError } from '@/services/crashReports'
 import { appointments } from '@/stores/appointments'
 import { addSessionEndListener } from '@/stores/session'
 import { vehicles } from '@/stores/vehicles'
@@ -46,7 +47,9 @@ const applyPlan = async (shouldRescheduleAll: boolean): Promise<void> => {
  * unchanged notifications, because Android lists them even after a force stop removed their alarms.
  */
 export const reconcileReminders = ({ shouldRescheduleAll = false } = {}): Promise<void> => {
-  lastReconciliation = lastReconciliation.then(() => applyPlan(shouldRescheduleAll)).catch(() => {})
+  lastReconciliation = lastReconciliation
+    .then(() => applyPlan(shouldRescheduleAll))
+    .catch((error: unknown) => reportError(error, 'reminders'))
   return lastReconciliation
 }
 

@@ -5,7 +5,8 @@ import { useAction } from '@/hooks/useAction'
 import type { Vehicle } from '@/services/vehicleService'
 import { listAppointments } from '@/stores/appointments'
 import { requestConfirmation } from '@/stores/dialog'
-import { removeVehicle } from '@/stores/garage'
+import { useServiceEntryCount } from '@/stores/serviceEntries'
+import { vehicles } from '@/stores/vehicles'
 import { showToast } from '@/utils/toast'
 import { getVehicleName } from '@/utils/vehicles'
 
@@ -16,7 +17,7 @@ interface DeleteVehicleButtonProps {
 
 const DeleteVehicleButton = ({ vehicle, onDeleted }: DeleteVehicleButtonProps) => {
   const { t } = useTranslation()
-  const serviceEntryCount: number = 0
+  const serviceEntryCount = useServiceEntryCount(vehicle.id)
 
   const describeLoss = (): string => {
     const appointmentCount = listAppointments(vehicle.id).length
@@ -38,7 +39,7 @@ const DeleteVehicleButton = ({ vehicle, onDeleted }: DeleteVehicleButtonProps) =
       isDestructive: true,
     })
     if (isConfirmed) {
-      await removeVehicle(vehicle.id)
+      await vehicles.deleteRecord(vehicle.id)
       onDeleted()
       showToast(t('garage.deletion.deleted'))
     }

@@ -6,15 +6,20 @@ import RecordList from '@/components/RecordList'
 import Screen from '@/components/Screen'
 import { useRefresh } from '@/hooks/useRefresh'
 import VehicleCard from '@/screens/garage/VehicleCard'
+import ReceiveHistoryRow from '@/screens/serviceBook/ReceiveHistoryRow'
 import { useVehicleAppointments } from '@/stores/appointments'
 import { refreshGarage } from '@/stores/garage'
+import { refreshServiceEntries } from '@/stores/serviceEntries'
 import { vehicles } from '@/stores/vehicles'
 import { sortVehicles } from '@/utils/vehicles'
+
+// A card's mileage follows the vehicle's service entries.
+const refreshCards = (): Promise<unknown> => Promise.all([refreshGarage(), refreshServiceEntries()])
 
 const GarageScreen = () => {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const refreshState = useRefresh(refreshGarage)
+  const refreshState = useRefresh(refreshCards)
   const hasLoaded = vehicles.cache.useHasLoaded()
   const records = vehicles.useRecords()
   const appointments = useVehicleAppointments()
@@ -40,6 +45,7 @@ const GarageScreen = () => {
             onPress={() => navigation.navigate('VehicleDetail', { vehicleId: vehicle.id })}
           />
         )}
+        footer={<ReceiveHistoryRow />}
         emptyState={{
           icon: 'garage-open-variant',
           title: t('garage.empty.title'),

@@ -11,6 +11,7 @@ import { getAppointmentIcon } from '@/screens/calendar/appointmentAppearance'
 import DuePill from '@/screens/calendar/DuePill'
 import type { Appointment } from '@/services/appointmentService'
 import type { Vehicle } from '@/services/vehicleService'
+import { useDisplayedMileage } from '@/stores/serviceEntries'
 import { getAppointmentTitle } from '@/utils/appointments'
 import { formatDistance, joinDetails } from '@/utils/format'
 import { getMakeAndModel, getVehicleName } from '@/utils/vehicles'
@@ -27,7 +28,7 @@ interface VehicleCardProps {
 const VehicleCard = ({ vehicle, nextAppointment, onPress }: VehicleCardProps) => {
   const { t } = useTranslation()
   const { width } = useWindowDimensions()
-  const mileageKm = vehicle.mileageKm
+  const mileageKm = useDisplayedMileage(vehicle)
 
   return (
     <Card isDivided onPress={onPress}>

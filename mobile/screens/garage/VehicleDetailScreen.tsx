@@ -7,6 +7,7 @@ import type { ScreenProps } from '@/navigation/types'
 import VehicleAppointmentsSection from '@/screens/garage/VehicleAppointmentsSection'
 import VehicleDataSection from '@/screens/garage/VehicleDataSection'
 import VehicleHero from '@/screens/garage/VehicleHero'
+import VehicleServiceSection from '@/screens/serviceBook/VehicleServiceSection'
 import { refreshGarage } from '@/stores/garage'
 import { vehicles } from '@/stores/vehicles'
 import { getVehicleName } from '@/utils/vehicles'
@@ -38,6 +39,7 @@ const VehicleDetailScreen = ({ navigation, route }: ScreenProps<'VehicleDetail'>
     >
       <VehicleHero vehicle={vehicle} />
       <VehicleAppointmentsSection vehicleId={vehicleId} />
+      <VehicleServiceSection vehicleId={vehicleId} />
       <VehicleDataSection vehicle={vehicle} onEdit={openForm} />
     </Screen>
   )

@@ -6,6 +6,7 @@ import CarIllustration from '@/components/CarIllustration'
 import LicensePlate from '@/components/LicensePlate'
 import WriteStatus from '@/components/WriteStatus'
 import type { Vehicle } from '@/services/vehicleService'
+import { useDisplayedMileage } from '@/stores/serviceEntries'
 import { formatDistance } from '@/utils/format'
 import { getMakeAndModel } from '@/utils/vehicles'
 
@@ -14,7 +15,7 @@ interface VehicleHeroProps {
 }
 
 const VehicleHero = ({ vehicle }: VehicleHeroProps) => {
-  const mileageKm = vehicle.mileageKm
+  const mileageKm = useDisplayedMileage(vehicle)
 
   return (
     <Card>
