@@ -1,0 +1,30 @@
+import { randomUUID } from 'node:crypto'
+
+import type { APIRequestContext, Page } from '@playwright/test'
+
+import entriesByCategory from '../../mobile/config/checklistEntries.json'
+import { openTab, pressButton } from './actions'
+import { expect } from './fixtures'
+
+/** Answers each item of a combustion car with OK, unless `answerByKey` has other values. */
+export const buildItems = (answerByKey: Record<string, object> = {}) =>
+  Object.entries(entriesByCategory).flatMap(([category, entries]) =>
+    entries
+      .filter(({ requires }) => requires !== 'chargingPort')
+      .map(({ key }) => ({ key, category, status: 'ok', ...answerByKey[key] })),
+  )
+
+export const createCheck = async (api: APIRequestContext, fields: object = {}) => {
+  const defaults = { title: 'VW Golf', make: 'VW', model: 'Golf', date: '2027-01-10' }
+  const response = await api.post('/checks', { data: { id: randomUUID(), ...defaults, ...fields } })
+  await expect(response).toBeOK()
+  return response.json()
+}
+
+export const openCheck = async (page: Page, title: string, toolsLabel = 'Tools') => {
+  await openTab(page, toolsLabel)
+  await pressButton(page, new RegExp(`^${title}`))
+}
+
+export const selectChoice = (page: Page, name: string) =>
+  page.getByRole('radio', { name, exact: true }).click()

@@ -1,0 +1,150 @@
+import { getField, openTab, pressButton, setApiReachable } from '../support/actions'
+import { buildItems, createCheck, openCheck, selectChoice } from '../support/checks'
+import { fetchDocument, savePdfPages, waitForPdf } from '../support/pdf'
+import { createPhoto, pickFiles } from '../support/sampleFiles'
+import { defineTour } from '../support/tour'
+
+const DEFECT = { status: 'defect' }
+const NOTICE = { status: 'notice' }
+const UNCHECKED = { status: 'unchecked' }
+const COMPARED_CARS = [
+  ['Ford', 'Focus', 9_750, 188_000, { mileageHistory: DEFECT, clutch: DEFECT, glass: NOTICE }],
+  ['Toyota', 'Corolla', 19_400, 61_200, { rims: NOTICE, roof: { status: 'notApplicable' } }],
+  ['Seat', 'Leon', 12_990, 104_800, { glass: DEFECT, underseal: UNCHECKED, exhaust: UNCHECKED }],
+  ['Mercedes-Benz', 'C 220 d T-Modell Avantgarde', 124_500, 142_900, { oilCap: DEFECT }],
+  ['VW', 'Golf', null, null, { seats: NOTICE, odor: NOTICE, keys: UNCHECKED }],
+] as const
+
+const startsWith = (text: string) => new RegExp(`^${text}`)
+
+defineTour('check', async ({ openPhone, capture, texts, outputDirectory }) => {
+  const { checks, common, files } = texts
+  const { page, api } = await openPhone({ tier: 'premium', deniedPermissions: ['camera'] })
+  await openTab(page, common.tabs.Tools)
+  await pressButton(page, startsWith(checks.tools.newCheck))
+  await capture(page, 'disclaimer')
+
+  await pressButton(page, common.disclaimer.accept)
+  await capture(page, 'setup')
+  await getField(page, checks.fields.make).fill('Škoda')
+  await getField(page, checks.fields.model).fill('Octavia')
+  await getField(page, startsWith(checks.fields.location)).fill('Augsburg')
+  await getField(page, checks.fields.askingPrice).fill('14.900')
+  await getField(page, checks.fields.mileage).fill('96.400')
+  await getField(page, checks.fields.vin).fill('TMBJJ7NE5K0123456')
+  await getField(page, checks.fields.sellerContact).fill('Jonas Weber, 0171 3920045')
+  await getField(page, checks.fields.firstRegistration).fill('2019')
+  await pressButton(page, common.continue)
+  await capture(page, 'setup-invalid')
+
+  await getField(page, checks.fields.firstRegistration).fill('05/2019')
+  await pressButton(page, common.continue)
+  await capture(page, 'preparation')
+
+  await pressButton(page, checks.preparation.start)
+  await capture(page, 'step')
+  for (let index = 0; index < 8; index++) {
+    await selectChoice(page, checks.statuses.ok)
+  }
+  await selectChoice(page, checks.statuses.notice)
+  await getField(page, checks.step.note).fill('Kein Eintrag zwischen 2021 und 2024.')
+  await pressButton(page, common.continue)
+  await pressButton(page, checks.statuses.notApplicable)
+  await selectChoice(page, checks.statuses.defect)
+  await getField(page, checks.step.note).fill('HU-Bericht nennt 11.000 km mehr als der Tacho.')
+  await pressButton(page, files.add.photo)
+  await pressButton(page, files.sources.camera)
+  await page.getByText(files.denied.camera).scrollIntoViewIfNeeded()
+  await capture(page, 'step-camera-denied')
+
+  await pressButton(page, checks.overview.title)
+  await capture(page, 'overview')
+  await pressButton(page, startsWith(checks.categories.body))
+  await pressButton(page, startsWith(checks.items.bodyRust.title))
+  await selectChoice(page, checks.statuses.defect)
+  await getField(page, checks.step.note).fill('Hinten links, etwa 3 cm, Lack wirft Blasen')
+  const photos = [
+    await createPhoto(page),
+    await createPhoto(page, { seed: 2, width: 1200, height: 1600 }),
+  ]
+  await pickFiles(page, photos, files.add.photo, files.sources.gallery)
+  await page.getByRole('button', { name: `${files.kinds.photo} 2`, exact: true }).waitFor()
+  await capture(page, 'step-defect')
+
+  await setApiReachable(page, false)
+  await selectChoice(page, checks.statuses.defect)
+  await page.getByText(common.sync.paused).last().waitFor()
+  await capture(page, 'step-offline')
+  await setApiReachable(page, true)
+
+  await pressButton(page, checks.overview.title)
+  await selectChoice(page, checks.overview.filters.findings)
+  await capture(page, 'overview-findings')
+  await pressButton(page, checks.finish.action)
+  await capture(page, 'finish-warning')
+
+  await pressButton(page, checks.finish.confirm)
+  await page.getByRole('button', { name: checks.result.openReport }).waitFor({ timeout: 60_000 })
+  await capture(page, 'result')
+  await page.getByRole('button', { name: checks.deletion.action }).scrollIntoViewIfNeeded()
+  await capture(page, 'result-details')
+  await pressButton(page, checks.deletion.action)
+  await capture(page, 'delete')
+  await pressButton(page, common.cancel)
+
+  await pressButton(page, checks.result.compare)
+  await capture(page, 'comparison-empty')
+  await pressButton(page, common.back)
+
+  await pressButton(page, checks.result.openReport)
+  await waitForPdf(page)
+  await capture(page, 'report')
+  const { bytes } = await fetchDocument(api, 'checkReport')
+  await savePdfPages(page, bytes, `${outputDirectory}/check-report-page`)
+})
+
+defineTour('checkComparison', async ({ openPhone, capture, texts: { checks, common } }) => {
+  const { page, api } = await openPhone({ tier: 'premium' })
+  for (const [make, model, priceEuros, mileageKm, answerByKey] of COMPARED_CARS) {
+    await createCheck(api, {
+      title: `${make} ${model}, 2019`,
+      make,
+      model,
+      status: 'finished',
+      location: 'Dachau',
+      askingPriceCents: priceEuros && priceEuros * 100,
+      mileageKm,
+      firstRegistrationMonth: '2019-05',
+      items: buildItems(answerByKey),
+    })
+  }
+  await createCheck(api, { title: 'Opel Astra', items: buildItems({ dents: NOTICE }).slice(0, 41) })
+  await openCheck(page, 'Toyota Corolla', common.tabs.Tools)
+  await capture(page, 'result-without-report')
+  await pressButton(page, common.back)
+  await capture(page, 'tools')
+
+  await pressButton(page, startsWith(checks.tools.compare))
+  await capture(page, 'selection')
+  await pressButton(page, checks.result.compare)
+  await capture(page, 'five-cars')
+  await page
+    .getByText(checks.categories.engineBay)
+    .evaluate((label) => label.scrollIntoView({ block: 'center' }))
+  await capture(page, 'five-cars-categories')
+  await page.getByRole('button', { name: 'VW Golf' }).scrollIntoViewIfNeeded()
+  await capture(page, 'five-cars-summaries')
+
+  await pressButton(page, common.back)
+  for (const name of ['Seat', 'Mercedes', 'VW']) {
+    await page.getByRole('checkbox', { name }).click()
+  }
+  await pressButton(page, checks.result.compare)
+  await capture(page, 'two-cars')
+})
+
+defineTour('checkSeed', async ({ openPhone, capture, texts: { common } }) => {
+  const { page } = await openPhone({ email: 'erika@example.org' })
+  await openCheck(page, 'Ford Focus', common.tabs.Tools)
+  await capture(page, 'result')
+})
