@@ -18,7 +18,8 @@ export default defineConfig({
   use: {
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: CHROMIUM_PATH },
+    // An emulated GPU costs more CPU time than software rasterization.
+    launchOptions: { executablePath: CHROMIUM_PATH, args: ['--disable-gpu'] },
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },

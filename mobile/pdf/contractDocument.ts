@@ -31,8 +31,9 @@ const STYLES = `
   .blank { display: block; height: 18pt; border-bottom: 0.5pt solid #1c1917; }
   .note { padding: 2.5pt 0; border-bottom: 0.5pt solid #e2dfdb; }
   .note .secondary { break-after: avoid; page-break-after: avoid; }
-  .clause { position: relative; margin: 6pt 0 5pt; padding-left: 20pt; text-align: justify; }
-  .clause span { position: absolute; left: 0; }
+  .clause { margin: 6pt 0 5pt; text-align: justify; }
+  .numbered { position: relative; padding-left: 20pt; }
+  .numbered span { position: absolute; left: 0; }
   .closing { padding-top: 14pt; }
   .signature { height: 64pt; border-bottom: 0.75pt solid #1c1917; margin-bottom: 3pt; }
   .signature svg { display: block; width: 100%; height: 62pt; }
@@ -55,7 +56,11 @@ const renderBlock = (block: Block, clauses: Block[] = []): Html => {
         <div>${renderText(block.text)}</div>
       </div>`
     case 'clause':
-      return html`<p class="clause"><span>(${clauses.indexOf(block) + 1})</span> ${block.text}</p>`
+      return clauses.length > 1
+        ? html`<p class="clause numbered">
+            <span>(${clauses.indexOf(block) + 1})</span> ${block.text}
+          </p>`
+        : html`<p class="clause">${block.text}</p>`
   }
 }
 

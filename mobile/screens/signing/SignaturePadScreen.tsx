@@ -65,6 +65,9 @@ const SignaturePadScreen = ({ navigation, route }: ScreenProps<'SignaturePad'>) 
       }
       footer={
         <>
+          {content?.warnings.map((warning) => (
+            <Banner key={warning} icon="alert-outline" message={warning} />
+          ))}
           <AppText variant="caption" isSecondary>
             {t(`signing.pad.consent.${stage}`)}
           </AppText>
