@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native'
+import { useFocusEffect, useNavigation } from '@react-navigation/native'
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, StyleSheet, View } from 'react-native'
@@ -27,27 +27,32 @@ import PresenceBar from '@/screens/contract/editor/PresenceBar'
 import StatusBanners from '@/screens/contract/editor/StatusBanners'
 import SuggestionsBanner from '@/screens/contract/editor/SuggestionsBanner'
 import type { Contract, ContractCatalogue, ContractSection } from '@/services/contractTypes'
+import { reportFocusedField } from '@/stores/contractConnection'
 import { getContract, useContractSelector } from '@/stores/contracts'
 
 // Keeps the previous field or the section's heading in view above a revealed field.
 const SCROLL_MARGIN = 72
 
-const findFirstIncompleteSection = (
-  contract: Contract | undefined,
-  catalogue: ContractCatalogue,
-): ContractSection | undefined =>
-  catalogue.fields.find(
-    ({ key }) =>
-      contract?.missingFieldKeys.includes(key) && contract.editableFieldKeys.includes(key),
-  )?.section
-
-const isAwaitingInvite = (contract: Contract | undefined): boolean =>
-  contract?.mode === 'live' && contract.status === 'draft' && contract.isHost
-
 interface ContractEditorProps {
   params: ContractParamList['ContractEditor']
   catalogue: ContractCatalogue
 }
+
+/** Returns the section of `fieldKey`, or else of the user's first missing field of the purchase. */
+const findInitialSection = ({
+  params,
+  catalogue,
+}: ContractEditorProps): ContractSection | undefined => {
+  const contract = getContract(params.contractId)
+  const firstMissingKey =
+    contract?.activeStage === 'purchase'
+      ? contract.missingFieldKeys.find((key) => contract.editableFieldKeys.includes(key))
+      : undefined
+  return catalogue.fields.find(({ key }) => key === (params.fieldKey ?? firstMissingKey))?.section
+}
+
+const isAwaitingInvite = (contract: Contract | undefined): boolean =>
+  contract?.mode === 'live' && contract.status === 'draft' && contract.isHost
 
 /** Reads no field value, so that a keystroke never re-renders the form. */
 const ContractEditor = ({ params, catalogue }: ContractEditorProps) => {
@@ -58,9 +63,7 @@ const ContractEditor = ({ params, catalogue }: ContractEditorProps) => {
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null)
   const contentRef = useRef<ViewInstance>(null)
   const allowedActions = useContractSelector(contractId, (c) => c.allowedActions) ?? []
-  const [store] = useState(() =>
-    createEditorStore(findFirstIncompleteSection(getContract(contractId), catalogue)),
-  )
+  const [store] = useState(() => createEditorStore(findInitialSection({ params, catalogue })))
   const [sheet, setSheet] = useState<'invite' | 'actions' | null>(
     isAwaitingInvite(getContract(contractId)) ? 'invite' : null,
   )
@@ -85,6 +88,9 @@ const ContractEditor = ({ params, catalogue }: ContractEditorProps) => {
       revealField(editor, params.fieldKey)
     }
   }, [editor, params])
+
+  // A choice has no blur event, and the room stays joined under the next screen.
+  useFocusEffect(useCallback(() => () => reportFocusedField(contractId, null), [contractId]))
 
   const closeSheet = useCallback(() => setSheet(null), [])
   const openSheet = (name: 'invite' | 'actions'): void => {

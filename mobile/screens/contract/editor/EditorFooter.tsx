@@ -4,7 +4,12 @@ import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import Button from '@/components/Button'
 import type { ButtonProps } from '@/components/Button'
-import { findFollowingField, revealField, useEditor } from '@/screens/contract/editor/editorContext'
+import {
+  findFollowingField,
+  revealField,
+  useEditor,
+  useEditorState,
+} from '@/screens/contract/editor/editorContext'
 import { useMissingFields } from '@/screens/contract/editor/useMissingFields'
 import { useContractSelector } from '@/stores/contracts'
 
@@ -22,6 +27,7 @@ const EditorFooter = ({ onDelete }: EditorFooterProps) => {
   const editor = useEditor()
   const { contractId } = editor
   const missingFields = useMissingFields()
+  const isHandoverOpen = useEditorState(({ isOpenBySection }) => isOpenBySection.handover ?? false)
   const state = useContractSelector(contractId, (contract) => ({
     isCancelled: contract.status === 'cancelled',
     activeStage: contract.activeStage,
@@ -39,7 +45,9 @@ const EditorFooter = ({ onDelete }: EditorFooterProps) => {
     )
   }
 
-  const stage = state.activeStage ?? 'purchase'
+  // A later handover can be days away, so it leads the footer only while its section is open.
+  const stageToSign = state.activeStage === 'handover' && !isHandoverOpen ? null : state.activeStage
+  const stage = stageToSign ?? 'purchase'
   const ownMissingKeys = missingFields
     .map(({ key }) => key)
     .filter((key) => state.editableFieldKeys.includes(key))
@@ -51,14 +59,14 @@ const EditorFooter = ({ onDelete }: EditorFooterProps) => {
 
   const getPrimaryAction = (): ButtonProps => {
     const [firstMissingKey] = ownMissingKeys
-    if (firstMissingKey) {
+    if (stageToSign && firstMissingKey) {
       return {
         label: t('contract.footer.nextField'),
         onPress: () =>
           revealField(editor, findFollowingField(editor, ownMissingKeys)?.key ?? firstMissingKey),
       }
     }
-    if (state.activeStage) {
+    if (stageToSign) {
       return {
         label: t(state.hasSigned ? 'contract.footer.signatures' : 'contract.footer.review'),
         onPress: () => openStageScreen('ContractReview'),

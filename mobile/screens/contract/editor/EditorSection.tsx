@@ -41,7 +41,7 @@ const EditorSection = ({ section }: { section: ContractSection }) => {
 
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0 },
-  fields: { gap: 16, padding: 16, paddingTop: 4 },
+  fields: { gap: 20, padding: 16, paddingTop: 4 },
 })
 
 export default memo(EditorSection)

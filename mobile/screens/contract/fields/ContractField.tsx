@@ -12,6 +12,7 @@ import { revealField, useEditor } from '@/screens/contract/editor/editorContext'
 import { useCounterpartyPresence } from '@/screens/contract/editor/useCounterpartyPresence'
 import FieldInput from '@/screens/contract/fields/FieldInput'
 import FieldOffer from '@/screens/contract/fields/FieldOffer'
+import { getReading } from '@/screens/contract/fields/fieldText'
 import { getInputProps } from '@/screens/contract/fields/inputProps'
 import RoleBadge from '@/screens/contract/fields/RoleBadge'
 import { useFieldFocus } from '@/screens/contract/fields/useFieldFocus'
@@ -19,23 +20,24 @@ import type { CatalogueField, Contract } from '@/services/contractTypes'
 import { discardFieldEdits, editField, useFieldEdit } from '@/stores/contractEdits'
 import { useContractSelector } from '@/stores/contracts'
 
-const TYPES_WITH_READING = ['amount', 'mileage']
-
 /** Returns primitives only, so that a change to another field compares as equal. */
-const selectFieldState = (contract: Contract, { key, role, type, section }: CatalogueField) => ({
-  storedValue: contract.fields[key]?.value ?? '',
-  reading: TYPES_WITH_READING.includes(type) ? contract.fields[key]?.displayValue : null,
-  error: contract.fieldErrors[key],
-  warning: contract.fieldWarnings[key],
-  isOwnParty: section === contract.ownRole,
-  isEditable: contract.editableFieldKeys.includes(key),
-  canUnlock:
-    contract.lockedFieldKeys.includes(key) &&
-    contract.editableRoles.includes(role) &&
-    contract.allowedActions.includes('amend') &&
-    // No amendment can change the timing.
-    key !== 'agreements.handoverTiming',
-})
+const selectFieldState = (contract: Contract, field: CatalogueField) => {
+  const { key, role, section } = field
+  return {
+    storedValue: contract.fields[key]?.value ?? '',
+    reading: getReading(field, contract.fields[key]),
+    error: contract.fieldErrors[key],
+    warning: contract.fieldWarnings[key],
+    isOwnParty: section === contract.ownRole,
+    isEditable: contract.editableFieldKeys.includes(key),
+    canUnlock:
+      contract.lockedFieldKeys.includes(key) &&
+      contract.editableRoles.includes(role) &&
+      contract.allowedActions.includes('amend') &&
+      // No amendment can change the timing.
+      key !== 'agreements.handoverTiming',
+  }
+}
 
 interface VisibleFieldProps extends ReturnType<typeof selectFieldState> {
   field: CatalogueField
@@ -96,14 +98,13 @@ const VisibleField = ({
       {edit && !refusal && <WriteStatus recordId={edit.recordId} />}
       {refusal ? (
         <ButtonRow
-          secondary={{
-            label: t('common.discard.confirm'),
-            onPress: () => discardFieldEdits(contractId, key),
-          }}
+          secondary={
+            isEditable ? { label: t('common.retry'), onPress: () => changeValue(value) } : undefined
+          }
           primary={{
-            label: t('common.retry'),
+            label: t('common.discard.confirm'),
             variant: 'outline',
-            onPress: () => changeValue(value),
+            onPress: () => discardFieldEdits(contractId, key),
           }}
         />
       ) : null}

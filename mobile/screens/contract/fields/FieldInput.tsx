@@ -10,7 +10,12 @@ import TextField from '@/components/TextField'
 import type { TextFieldProps } from '@/components/TextField'
 import { layout } from '@/config/theme'
 import { useColors } from '@/hooks/useTheme'
-import { formatFieldValue, isIsoDate, toLocalDateTime } from '@/screens/contract/fields/fieldText'
+import {
+  formatFieldValue,
+  isDateOfBirth,
+  isIsoDate,
+  toLocalDateTime,
+} from '@/screens/contract/fields/fieldText'
 import TypedDateField from '@/screens/contract/fields/TypedDateField'
 import type { CatalogueField } from '@/services/contractTypes'
 
@@ -74,7 +79,7 @@ const FieldInput = ({
   textProps,
   ...frameProps
 }: FieldInputProps) => {
-  const { type, key } = field
+  const { type } = field
 
   if (type === 'choice' || type === 'multiChoice') {
     return (
@@ -92,7 +97,7 @@ const FieldInput = ({
       />
     )
   }
-  if (type === 'month' || (type === 'date' && key.endsWith('.dateOfBirth'))) {
+  if (type === 'month' || (type === 'date' && isDateOfBirth(field))) {
     return (
       <TypedDateField
         {...textProps}

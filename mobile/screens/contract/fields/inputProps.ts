@@ -26,16 +26,17 @@ const PROPS_BY_TYPE: Partial<Record<Schemas['ContractFieldType'], TextInputProps
   month: { inputMode: 'numeric' },
 }
 
-const AUTOFILL_BY_FIELD_NAME: Record<string, TextInputProps['autoComplete']> = {
-  firstName: 'given-name',
-  lastName: 'family-name',
-  street: 'street-address',
-  postalCode: 'postal-code',
-  city: 'postal-address-locality',
-  country: 'country',
-  dateOfBirth: 'birthdate-full',
-  phone: 'tel',
-  email: 'email',
+const AUTOFILL_BY_FIELD_NAME: Record<string, TextInputProps> = {
+  firstName: { autoComplete: 'given-name' },
+  lastName: { autoComplete: 'family-name' },
+  street: { autoComplete: 'street-address', textContentType: 'streetAddressLine1' },
+  postalCode: { autoComplete: 'postal-code' },
+  // React Native maps `address-line2` to Android's locality.
+  city: { autoComplete: 'address-line2', textContentType: 'addressCity' },
+  country: { autoComplete: 'country' },
+  dateOfBirth: { textContentType: 'birthdate' },
+  phone: { autoComplete: 'tel' },
+  email: { autoComplete: 'email' },
 }
 
 /** `isOwnParty` enables autofill, which must not offer the phone owner's data for the other party. */
@@ -43,7 +44,8 @@ export const getInputProps = (field: CatalogueField, isOwnParty: boolean): TextI
   const fieldName = field.key.slice(field.section.length + 1)
   return {
     maxLength: field.maxLength,
-    autoComplete: (isOwnParty && AUTOFILL_BY_FIELD_NAME[fieldName]) || 'off',
+    autoComplete: 'off',
+    ...(isOwnParty && AUTOFILL_BY_FIELD_NAME[fieldName]),
     ...PROPS_BY_TYPE[field.type],
   }
 }
