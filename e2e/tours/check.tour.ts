@@ -142,9 +142,3 @@ defineTour('checkComparison', async ({ openPhone, capture, texts: { checks, comm
   await pressButton(page, checks.result.compare)
   await capture(page, 'two-cars')
 })
-
-defineTour('checkSeed', async ({ openPhone, capture, texts: { common } }) => {
-  const { page } = await openPhone({ email: 'erika@example.org' })
-  await openCheck(page, 'Ford Focus', common.tabs.Tools)
-  await capture(page, 'result')
-})

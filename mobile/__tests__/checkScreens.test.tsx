@@ -232,7 +232,7 @@ describe('comparison', () => {
 
     await pressButton('Compare')
 
-    expect(await screen.findByLabelText('Car 1 · 9 Unchecked')).toBeOnTheScreen()
-    expect(screen.getByLabelText('Car 2 · 1 OK · 1 Defect · 7 Unchecked')).toBeOnTheScreen()
+    expect(await screen.findByLabelText('Car 1 · 9 unchecked')).toBeOnTheScreen()
+    expect(screen.getByLabelText('Car 2 · 1 OK · 1 defect · 7 unchecked')).toBeOnTheScreen()
   })
 })

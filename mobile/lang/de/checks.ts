@@ -25,6 +25,15 @@ export default {
     notApplicable: 'Trifft nicht zu',
     unchecked: 'Ungeprüft',
   },
+  statusCounts: {
+    ok: '{{count}} OK',
+    notice_one: '{{count}} Hinweis',
+    notice_other: '{{count}} Hinweise',
+    defect_one: '{{count}} Mangel',
+    defect_other: '{{count}} Mängel',
+    notApplicable: '{{count}} nicht zutreffend',
+    unchecked: '{{count}} ungeprüft',
+  },
   drivetrains: {
     petrol: 'Benzin',
     diesel: 'Diesel',
@@ -145,6 +154,7 @@ export default {
   },
   result: {
     criticalDefects: 'Kritische Mängel',
+    otherDefects: 'Weitere Mängel',
     byCategory: 'Nach Bereich',
     details: 'Angaben',
     openReport: 'Bericht öffnen',
@@ -170,6 +180,7 @@ export default {
     emptyTitle: 'Noch nichts zu vergleichen',
     emptyMessage: 'Dafür brauchst du mindestens zwei abgeschlossene Checks.',
     cars: 'Die Autos',
+    overall: 'Alle Punkte',
     price: 'Preis in €',
     notStated: 'Keine Angabe',
   },

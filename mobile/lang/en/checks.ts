@@ -26,6 +26,15 @@ export default {
     notApplicable: 'Not applicable',
     unchecked: 'Unchecked',
   },
+  statusCounts: {
+    ok: '{{count}} OK',
+    notice_one: '{{count}} notice',
+    notice_other: '{{count}} notices',
+    defect_one: '{{count}} defect',
+    defect_other: '{{count}} defects',
+    notApplicable: '{{count}} not applicable',
+    unchecked: '{{count}} unchecked',
+  },
   drivetrains: {
     petrol: 'Petrol',
     diesel: 'Diesel',
@@ -143,6 +152,7 @@ export default {
   },
   result: {
     criticalDefects: 'Critical defects',
+    otherDefects: 'Other defects',
     byCategory: 'By category',
     details: 'Details',
     openReport: 'Open report',
@@ -168,6 +178,7 @@ export default {
     emptyTitle: 'Nothing to compare yet',
     emptyMessage: 'You need at least two finished checks.',
     cars: 'The cars',
+    overall: 'All items',
     price: 'Price in €',
     notStated: 'Not stated',
   },

@@ -7,7 +7,7 @@ import SectionHeading from '@/components/SectionHeading'
 import { CHECK_CATEGORIES } from '@/config/checklist'
 import type { Tone } from '@/config/theme'
 import type { ScreenProps } from '@/navigation/types'
-import { STATUS_APPEARANCE } from '@/screens/check/checkAppearance'
+import { STATUS_APPEARANCE, VERDICT_APPEARANCE } from '@/screens/check/checkAppearance'
 import ComparedCarSummary from '@/screens/check/ComparedCarSummary'
 import { CarBadge, Cells, CellText, ComparisonRow } from '@/screens/check/ComparisonTable'
 import type { ComparedCar } from '@/screens/check/ComparisonTable'
@@ -47,7 +47,7 @@ const CheckComparisonScreen = ({ navigation, route }: ScreenProps<'CheckComparis
       role="img"
       aria-label={`${check.title}: ${text || t('checks.comparison.notStated')}`}
     >
-      <CellText text={text || '–'} tone={tone} isCompact={isCompact} />
+      <CellText text={text || '–'} tone={tone} isCompact={isCompact && !tone} />
     </View>
   )
 
@@ -93,7 +93,20 @@ const CheckComparisonScreen = ({ navigation, route }: ScreenProps<'CheckComparis
             return renderValue(car, month && formatRegistrationMonth(month))
           }}
         />
+      </Card>
+
+      <Card isDivided>
         <ComparisonRow
+          label={t('checks.comparison.overall')}
+          cars={cars}
+          renderCell={({ steps }) => (
+            <View style={styles.chartCell}>
+              <StatusChart counts={countStatuses(steps)} height={10} />
+            </View>
+          )}
+        />
+        <ComparisonRow
+          {...VERDICT_APPEARANCE.critical}
           label={t('checks.result.criticalDefects')}
           cars={cars}
           renderCell={(car) =>
@@ -103,6 +116,7 @@ const CheckComparisonScreen = ({ navigation, route }: ScreenProps<'CheckComparis
         {STATUSES_BY_SEVERITY.map((status) => (
           <ComparisonRow
             key={status}
+            {...STATUS_APPEARANCE[status]}
             label={t(`checks.statusTotals.${status}`)}
             cars={cars}
             renderCell={(car) =>
@@ -122,7 +136,7 @@ const CheckComparisonScreen = ({ navigation, route }: ScreenProps<'CheckComparis
             renderCell={({ check, steps }) => {
               const counts = countStatuses(filterByCategory(steps, category))
               return (
-                <View style={styles.categoryCell}>
+                <View style={styles.chartCell}>
                   <StatusChart counts={counts} />
                   <StatusCountList counts={counts} layout="column" subject={check.title} />
                 </View>
@@ -145,7 +159,7 @@ const CheckComparisonScreen = ({ navigation, route }: ScreenProps<'CheckComparis
 }
 
 const styles = StyleSheet.create({
-  categoryCell: { alignSelf: 'stretch', alignItems: 'center', gap: 6, paddingHorizontal: 4 },
+  chartCell: { alignSelf: 'stretch', alignItems: 'center', gap: 6, paddingHorizontal: 4 },
 })
 
 export default CheckComparisonScreen

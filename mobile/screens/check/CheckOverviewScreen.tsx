@@ -65,13 +65,7 @@ const CheckOverviewScreen = ({ navigation, route }: ScreenProps<'CheckOverview'>
           onPress: () => deletion.run(check),
         },
       ]}
-      footer={
-        <Button
-          label={t('checks.finish.action')}
-          isLoading={finish.isPending}
-          onPress={() => finish.run(check)}
-        />
-      }
+      footer={<Button label={t('checks.finish.action')} onPress={() => finish.run(check)} />}
     >
       <Card>
         <AppText role="heading" variant="subtitle">

@@ -69,7 +69,10 @@ const CheckResultScreen = ({ route }: ScreenProps<'CheckResult'>) => {
     >
       <VerdictCard steps={steps} />
       {renderFindings(t('checks.result.criticalDefects'), criticalDefects)}
-      {renderFindings(t('checks.statusTotals.defect'), otherDefects)}
+      {renderFindings(
+        t(criticalDefects.length > 0 ? 'checks.result.otherDefects' : 'checks.statusTotals.defect'),
+        otherDefects,
+      )}
       {renderFindings(t('checks.statusTotals.notice'), notices)}
 
       <SectionHeading title={t('checks.result.byCategory')} />
@@ -113,7 +116,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: 12,
   },
-  value: { flexShrink: 1 },
+  value: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
 })
 
 export default CheckResultScreen

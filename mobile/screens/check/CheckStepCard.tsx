@@ -1,6 +1,6 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import Animated, { FadeIn } from 'react-native-reanimated'
 
 import AppText from '@/components/AppText'
@@ -21,6 +21,8 @@ import { isFinding } from '@/utils/checks'
 import type { CheckStep } from '@/utils/checks'
 
 const RATINGS = ['ok', 'notice', 'defect'] as const
+// On a narrower screen the three ratings fit one row only without their icons.
+const MIN_WIDTH_FOR_ICONS = 375
 const FADE_DURATION_MS = 160
 
 interface CheckStepCardProps {
@@ -32,6 +34,7 @@ interface CheckStepCardProps {
 const CheckStepCard = ({ check, step, onAdvance }: CheckStepCardProps) => {
   const { t } = useTranslation()
   const colors = useColors()
+  const showsIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS
   const [hasOpenedDetails, setHasOpenedDetails] = useState(false)
   const hasDetails = step.note !== null || step.attachmentIds.length > 0
   const showsDetails = hasOpenedDetails || hasDetails || isFinding(step)
@@ -85,7 +88,8 @@ const CheckStepCard = ({ check, step, onAdvance }: CheckStepCardProps) => {
           choices={RATINGS.map((value) => ({
             value,
             label: t(`checks.statuses.${value}`),
-            ...STATUS_APPEARANCE[value],
+            tone: STATUS_APPEARANCE[value].tone,
+            icon: showsIcons ? STATUS_APPEARANCE[value].icon : undefined,
           }))}
           value={step.status}
           onSelect={selectStatus}
@@ -116,7 +120,7 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   pills: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
   texts: { gap: 8 },
-  // Fits the longest item, so that OK stays under the thumb from step to step.
+  // Fits most items, so that OK stays under the thumb from step to step.
   uniformTexts: { minHeight: 180 },
 })
 

@@ -73,7 +73,6 @@ const CheckStepScreen = ({ navigation, route }: ScreenProps<'CheckStep'>) => {
           }}
           primary={{
             label: t(nextStep ? 'common.continue' : 'checks.finish.action'),
-            isLoading: finish.isPending,
             onPress: nextStep ? advance : () => finish.run(check),
           }}
         />

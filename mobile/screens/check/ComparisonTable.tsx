@@ -3,6 +3,8 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import AppText from '@/components/AppText'
+import Icon from '@/components/Icon'
+import type { IconName } from '@/components/Icon'
 import type { Tone } from '@/config/theme'
 import { useColors } from '@/hooks/useTheme'
 import type { Check } from '@/services/checkService'
@@ -64,11 +66,20 @@ export const Cells = ({ cars, renderCell }: CellsProps) => (
   </View>
 )
 
-export const ComparisonRow = ({ label, ...cellsProps }: CellsProps & { label: string }) => (
+interface ComparisonRowProps extends CellsProps {
+  label: string
+  icon?: IconName
+  tone?: Tone
+}
+
+export const ComparisonRow = ({ label, icon, tone, ...cellsProps }: ComparisonRowProps) => (
   <View style={styles.row}>
-    <AppText variant="caption" isSecondary style={styles.label}>
-      {label}
-    </AppText>
+    <View style={styles.label}>
+      {icon && <Icon name={icon} tone={tone} size={15} />}
+      <AppText variant="caption" isSecondary>
+        {label}
+      </AppText>
+    </View>
     <Cells {...cellsProps} />
   </View>
 )
@@ -82,7 +93,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   row: { gap: 6, paddingVertical: 10 },
-  label: { paddingHorizontal: 12 },
+  label: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingHorizontal: 12 },
   cells: { flexDirection: 'row', gap: 4, paddingHorizontal: 6 },
   cell: { flex: 1, minWidth: 0, alignItems: 'center', gap: 4 },
 })

@@ -21,7 +21,7 @@ const StatusCountList = ({ counts, layout, subject }: StatusCountListProps) => {
   const { t } = useTranslation()
   const entries = ITEM_STATUSES.filter((status) => counts[status] > 0).map((status) => ({
     status,
-    label: `${counts[status]} ${t(`checks.${counts[status] === 1 ? 'statuses' : 'statusTotals'}.${status}`)}`,
+    label: t(`checks.statusCounts.${status}`, { count: counts[status] }),
     ...STATUS_APPEARANCE[status],
   }))
 

@@ -22,7 +22,7 @@ const StepRow = ({ step, onPress }: StepRowProps) => {
   const { key, status, note, attachmentIds, isCritical } = step
   const photoCount = attachmentIds.length
   const preview = joinDetails(
-    isCritical && t('checks.critical'),
+    isCritical && t('checks.step.criticalItem'),
     abridgeNote(note, MAX_NOTE_PREVIEW_LENGTH),
     photoCount > 0 && t('checks.photoCount', { count: photoCount }),
   )
