@@ -1,23 +1,66 @@
 import { getField, openTab, pickDate, pressButton, setApiReachable } from '../support/actions'
+import type { Phone } from '../support/fixtures'
 import { getDateInDays, postAppointment, postVehicle } from '../support/garage'
 import { defineTour } from '../support/tour'
 
-const SEEDED_EMAIL = 'erika@example.org'
+const CARS = [
+  {
+    vehicle: {
+      nickname: 'Familiengolf',
+      color: 'grey',
+      vin: 'WVWZZZAUZKP512345',
+      hsn: '0603',
+      tsn: 'BJM',
+      firstRegistration: '2019-03-14',
+    },
+    appointment: { type: 'inspection', dueDate: getDateInDays(12) },
+  },
+  {
+    vehicle: {
+      nickname: 'Stadtflitzer',
+      make: 'Renault',
+      model: 'Zoe',
+      color: 'teal',
+      plate: 'M ZE 88E',
+      mileageKm: 31_050,
+    },
+    appointment: { type: 'service', dueDate: getDateInDays(124) },
+  },
+  {
+    vehicle: {
+      make: 'Opel',
+      model: 'Corsa',
+      color: 'burgundy',
+      plate: 'TÖL-K 512',
+      mileageKm: 142_900,
+    },
+    appointment: { type: 'insurance', dueDate: getDateInDays(-3) },
+  },
+]
+
+// The seeded accounts would not do: an account's language overrides the variant's.
+const fillGarage = async (phone: Phone) => {
+  for (const { vehicle, appointment } of CARS) {
+    await postAppointment(phone, await postVehicle(phone, vehicle), appointment)
+  }
+  await phone.page.reload()
+  return phone.page
+}
 
 defineTour('garage', async ({ openPhone, capture, texts }) => {
   const { common, garage } = texts
-  const { page: seededPage } = await openPhone({ email: SEEDED_EMAIL })
-  await seededPage.getByText('Familiengolf').waitFor()
-  await capture(seededPage, 'list')
-  await pressButton(seededPage, /^Familiengolf/)
-  await capture(seededPage, 'detail')
-  await seededPage.getByText(garage.fields.firstRegistration).scrollIntoViewIfNeeded()
-  await capture(seededPage, 'detail-data')
-  await pressButton(seededPage, common.edit)
-  await seededPage.getByText(garage.deletion.action).scrollIntoViewIfNeeded()
-  await capture(seededPage, 'form-colour')
-  await pressButton(seededPage, garage.deletion.action)
-  await capture(seededPage, 'delete')
+  const filledPage = await fillGarage(await openPhone({ tier: 'free' }))
+  await filledPage.getByText('Familiengolf').waitFor()
+  await capture(filledPage, 'list')
+  await pressButton(filledPage, /^Familiengolf/)
+  await capture(filledPage, 'detail')
+  await filledPage.getByText(garage.fields.firstRegistration).scrollIntoViewIfNeeded()
+  await capture(filledPage, 'detail-data')
+  await pressButton(filledPage, common.edit)
+  await filledPage.getByText(garage.deletion.action).scrollIntoViewIfNeeded()
+  await capture(filledPage, 'form-colour')
+  await pressButton(filledPage, garage.deletion.action)
+  await capture(filledPage, 'delete')
 
   const { page } = await openPhone({ tier: 'free' })
   await page.getByText(garage.empty.title).waitFor()
@@ -47,16 +90,16 @@ defineTour('garage', async ({ openPhone, capture, texts }) => {
 
 defineTour('calendar', async ({ openPhone, capture, texts }) => {
   const { common, calendar } = texts
-  const { page: seededPage } = await openPhone({ email: SEEDED_EMAIL })
-  await openTab(seededPage, common.tabs.Calendar)
-  await pressButton(seededPage, new RegExp(calendar.permission.allow))
-  await capture(seededPage, 'month')
-  await seededPage.getByRole('checkbox').nth(14).click()
-  await capture(seededPage, 'selected-day')
-  await pressButton(seededPage, calendar.addAppointment)
-  await capture(seededPage, 'form')
-  await pressButton(seededPage, new RegExp(`^${calendar.fields.vehicle}:`))
-  await capture(seededPage, 'vehicle-picker')
+  const filledPage = await fillGarage(await openPhone({ tier: 'free' }))
+  await openTab(filledPage, common.tabs.Calendar)
+  await pressButton(filledPage, new RegExp(calendar.permission.allow))
+  await capture(filledPage, 'month')
+  await filledPage.getByRole('checkbox').nth(14).click()
+  await capture(filledPage, 'selected-day')
+  await pressButton(filledPage, calendar.addAppointment)
+  await capture(filledPage, 'form')
+  await pressButton(filledPage, new RegExp(`^${calendar.fields.vehicle}:`))
+  await capture(filledPage, 'vehicle-picker')
 
   const phone = await openPhone({ tier: 'free', deniedPermissions: ['notifications'] })
   const { page } = phone

@@ -10,12 +10,15 @@ interface LicensePlateProps {
 }
 
 const HEIGHT_BY_SIZE = { regular: 30, large: 40 }
+const REGULAR_LENGTH = 9
 const STAR_ANGLES = Array.from({ length: 12 }, (_, index) => (index * Math.PI) / 6)
 
 /** A German plate. It is a picture of an object, so it ignores colour scheme and text size. */
 const LicensePlate = ({ plate, size = 'regular' }: LicensePlateProps) => {
   const { t } = useTranslation()
   const height = HEIGHT_BY_SIZE[size]
+  // A long plate is set smaller, so that it stays about as wide as a regular one.
+  const fontSize = height * 0.54 * Math.min(1, REGULAR_LENGTH / plate.length)
 
   return (
     <View
@@ -47,7 +50,7 @@ const LicensePlate = ({ plate, size = 'regular' }: LicensePlateProps) => {
         allowFontScaling={false}
         numberOfLines={1}
         adjustsFontSizeToFit
-        style={[styles.text, { fontSize: height * 0.54, paddingHorizontal: height * 0.24 }]}
+        style={[styles.text, { fontSize, paddingHorizontal: height * 0.24 }]}
       >
         {plate.toUpperCase().replace(/[\s-]+/g, ' ')}
       </Text>

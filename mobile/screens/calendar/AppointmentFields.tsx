@@ -7,6 +7,7 @@ import Card from '@/components/Card'
 import ChoiceGroup from '@/components/ChoiceGroup'
 import DateField from '@/components/DateField'
 import FormTextField from '@/components/FormTextField'
+import { useIsNarrow } from '@/hooks/useIsNarrow'
 import { buildAppointmentInput, remindDaysBefore } from '@/models/appointmentForm'
 import type { AppointmentFormInput, AppointmentFormOutput } from '@/models/appointmentForm'
 import { ICON_BY_TYPE } from '@/screens/calendar/appointmentAppearance'
@@ -35,6 +36,7 @@ const AppointmentFields = ({
   hasTemplate,
 }: AppointmentFieldsProps) => {
   const { t } = useTranslation()
+  const isNarrow = useIsNarrow()
   const [type, dueDate, typedLeadTime, intervalMonths] = useWatch({
     control,
     name: ['type', 'dueDate', 'remindDaysBefore', 'repeatIntervalMonths'],
@@ -90,7 +92,7 @@ const AppointmentFields = ({
             label: t(
               value === 'inspection' ? 'calendar.form.inspectionChoice' : `calendar.types.${value}`,
             ),
-            icon: ICON_BY_TYPE[value],
+            icon: isNarrow ? undefined : ICON_BY_TYPE[value],
           }))}
           value={type}
           columnCount={2}

@@ -55,13 +55,15 @@ const VehicleCard = ({ vehicle, nextAppointment, onPress }: VehicleCardProps) =>
         <WriteStatus recordId={vehicle.id} />
       </View>
       <View style={styles.appointment}>
-        <Icon
-          size={20}
-          name={nextAppointment ? getAppointmentIcon(nextAppointment) : 'calendar-blank-outline'}
-        />
-        <AppText numberOfLines={1} isSecondary={!nextAppointment} style={styles.appointmentTitle}>
-          {nextAppointment ? getAppointmentTitle(nextAppointment) : t('garage.noAppointment')}
-        </AppText>
+        <View style={styles.appointmentLabel}>
+          <Icon
+            size={20}
+            name={nextAppointment ? getAppointmentIcon(nextAppointment) : 'calendar-blank-outline'}
+          />
+          <AppText numberOfLines={1} isSecondary={!nextAppointment} style={styles.appointmentTitle}>
+            {nextAppointment ? getAppointmentTitle(nextAppointment) : t('garage.noAppointment')}
+          </AppText>
+        </View>
         {nextAppointment && <DuePill appointment={nextAppointment} isDetailed />}
       </View>
     </Card>
@@ -76,12 +78,21 @@ const styles = StyleSheet.create({
   appointment: {
     minHeight: 50,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     gap: 8,
     paddingHorizontal: 16,
     paddingVertical: 8,
   },
-  appointmentTitle: { flex: 1 },
+  appointmentLabel: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+  },
+  appointmentTitle: { flexShrink: 1 },
 })
 
 export default VehicleCard
