@@ -96,7 +96,8 @@ export const uploadDocument = async (
   file: SampleFile,
   title: string,
   kind = 'checkReport',
+  sourceId: string = randomUUID(),
 ) => {
-  const multipart = { id: randomUUID(), kind, sourceId: randomUUID(), title, file }
+  const multipart = { id: randomUUID(), kind, sourceId, title, file }
   return (await api.post('/documents', { multipart })).json()
 }

@@ -46,6 +46,8 @@ const drawSourcePage = async (page: PDFPage, source: PDFPage): Promise<void> => 
 const layOutAppendix = async (bytes: Uint8Array, heading: string): Promise<PdfAppendix | null> => {
   // Many invoices are encrypted only to restrict editing, and open with the empty password.
   const source = await PDFDocument.load(bytes, { password: '' })
+  // Embedding drops annotations, which hold the values of a filled-in form.
+  source.getForm().flatten({ updateFieldAppearances: false })
   const appendix = await PDFDocument.create()
   const font = await appendix.embedFont(StandardFonts.HelveticaBold)
   // A page without a content stream is blank and cannot be embedded.
