@@ -2,19 +2,21 @@ import { pressButton } from './support/actions'
 import { expect, test } from './support/fixtures'
 import { postVehicle } from './support/garage'
 import { addExifOrientation, createPhoto, pickFiles } from './support/sampleFiles'
-import { openServiceBook } from './support/serviceBook'
 
 const openEntryForm = async (openPhone) => {
   const phone = await openPhone({ tier: 'premium' })
   await postVehicle(phone)
-  await openServiceBook(phone.page)
-  await pressButton(phone.page, 'Entry')
+  await phone.page.reload()
+  await pressButton(phone.page, /VW Golf/)
+  await pressButton(phone.page, /Add the first entry/)
   return phone
 }
 
 const uploadPhoto = async (page, photo) => {
   const [response] = await Promise.all([
-    page.waitForResponse((r) => r.request().method() === 'POST' && r.url().endsWith('/attachments')),
+    page.waitForResponse(
+      (r) => r.request().method() === 'POST' && r.url().endsWith('/attachments'),
+    ),
     pickFiles(page, [photo]),
   ])
   return response

@@ -4,7 +4,6 @@ import { API_URL } from '../support/environment'
 import { postVehicle } from '../support/garage'
 import { waitForPdf } from '../support/pdf'
 import { createPdfFile, createPhoto, pickFiles, uploadDocument } from '../support/sampleFiles'
-import { openServiceBook } from '../support/serviceBook'
 import { defineTour } from '../support/tour'
 
 const LONG_TITLE = 'Serviceheft Mercedes-Benz C 220 d T-Modell Avantgarde Sonderausstattung'
@@ -63,8 +62,9 @@ defineTour('attachments', async ({ openPhone, capture, texts: { common, files, s
   const { page } = phone
   const addPhotoButton = page.getByRole('button', { name: files.add.photo })
   await postVehicle(phone)
-  await openServiceBook(page, serviceBook.openBook)
-  await pressButton(page, serviceBook.addEntry)
+  await page.reload()
+  await pressButton(page, /VW Golf/)
+  await pressButton(page, new RegExp(serviceBook.addFirstEntry))
 
   await pressButton(page, files.add.receipt)
   await capture(page, 'sources')

@@ -13,7 +13,7 @@ export default {
   empty: {
     title: 'Noch keine Dokumente',
     message: 'Unterschriebene Verträge, Prüfberichte und Servicehefte findest du hier.',
-    action: 'Zu den Werkzeugen',
+    action: 'Check starten',
   },
   noMatch: {
     title: 'Nichts gefunden',

@@ -15,7 +15,7 @@ export default {
   empty: {
     title: 'No documents yet',
     message: 'Signed contracts, check reports and service histories appear here.',
-    action: 'Go to Tools',
+    action: 'Start a check',
   },
   noMatch: {
     title: 'Nothing found',

@@ -11,6 +11,7 @@ import SearchField from '@/components/SearchField'
 import { layout } from '@/config/theme'
 import { useRefresh } from '@/hooks/useRefresh'
 import { requirePremium } from '@/navigation/requirePremium'
+import { startNewCheck } from '@/navigation/startNewCheck'
 import DocumentActionsSheet from '@/screens/documents/DocumentActionsSheet'
 import DocumentCard from '@/screens/documents/DocumentCard'
 import type { SavedDocument } from '@/services/documentService'
@@ -71,9 +72,7 @@ const DocumentsScreen = () => {
       message: t(`documents.${variant}.message`),
       action: {
         label: t(`documents.${variant}.action`),
-        onPress: isPremium
-          ? () => navigation.navigate('Tabs', { screen: 'Tools' })
-          : () => void requirePremium(),
+        onPress: isPremium ? startNewCheck : () => void requirePremium(),
       },
     }
   }
