@@ -22,7 +22,14 @@ const Thumbnail = ({ attachment }: { attachment: AttachmentReference }) => {
     return <Icon name={errorMessage ? 'image-off-outline' : 'image-outline'} />
   }
   // A disk cache would keep the photo after sign-out.
-  return <Image source={{ uri }} alt="" cachePolicy="memory" style={StyleSheet.absoluteFill} />
+  return (
+    <Image
+      source={{ uri }}
+      accessibilityLabel=""
+      cachePolicy="memory"
+      style={StyleSheet.absoluteFill}
+    />
+  )
 }
 
 interface AttachmentTileProps {
