@@ -12,7 +12,7 @@ export const getDateInDays = (dayCount: number) => {
   return format(addDays(new Date(`${today}T12:00`), dayCount), 'yyyy-MM-dd')
 }
 
-const postRecord = async ({ api }: Phone, path: string, data: object): Promise<string> => {
+export const postRecord = async ({ api }: Phone, path: string, data: object): Promise<string> => {
   const response = await api.post(path, { data: { id: randomUUID(), ...data } })
   await expect(response).toBeOK()
   return (await response.json()).id

@@ -1,0 +1,142 @@
+import { getField, pickDate, pressButton, setApiReachable } from './support/actions'
+import { expect, test } from './support/fixtures'
+import { postVehicle } from './support/garage'
+import { fetchDocument, readPdf, waitForPdf } from './support/pdf'
+import { createPdfFile, createPhoto, pickFiles } from './support/sampleFiles'
+import { choose, openServiceBook, postServiceEntry } from './support/serviceBook'
+
+const listEntries = async (api) => (await (await api.get('/service-entries')).json()).items
+
+const fillNewEntry = async (page, mileage, description) => {
+  await pressButton(page, 'Entry')
+  await getField(page, 'Mileage').fill(mileage)
+  await getField(page, 'Work done').fill(description)
+}
+
+test('acceptance check 12: a lower mileage warns, and confirming saves the entry', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone({ tier: 'premium' })
+  const { page, api } = phone
+  await postServiceEntry(phone, await postVehicle(phone), { mileageKm: 80_000 })
+  await openServiceBook(page)
+
+  await fillNewEntry(page, '70,000', 'New tyres')
+  await pressButton(page, 'Save')
+
+  await expect(page.getByText(/“Inspektion mit Ölwechsel” of 1 Mar 2026 at 80,000/)).toBeVisible()
+  await pressButton(page, 'Save anyway')
+  await expect(page.getByRole('button', { name: /New tyres.*70,000/ })).toBeVisible()
+  await expect.poll(() => listEntries(api)).toMatchObject([{}, { mileageKm: 70_000 }])
+})
+
+test('a corrected mileage appears nowhere', async ({ openPhone }) => {
+  const phone = await openPhone({ tier: 'premium' })
+  const { page } = phone
+  await postServiceEntry(phone, await postVehicle(phone, { mileageKm: 1 }), { mileageKm: 810_000 })
+  await openServiceBook(page)
+
+  await pressButton(page, /Inspektion mit Ölwechsel/)
+  await pressButton(page, 'Edit')
+  await getField(page, 'Mileage').fill('81000')
+  await pressButton(page, 'Save')
+
+  // The garage, the vehicle and the book are still mounted below this screen.
+  await expect(page.getByText(/810,000/)).toHaveCount(0)
+  await page.reload()
+  await expect(page.getByRole('button', { name: /81,000/ })).toBeVisible()
+})
+
+test('an entry keeps its calendar date in another time zone', async ({ openPhone }) => {
+  const berlin = await openPhone({ tier: 'premium' })
+  await postServiceEntry(berlin, await postVehicle(berlin))
+  await berlin.page.clock.setFixedTime('2027-01-10T23:30:00Z')
+  await openServiceBook(berlin.page)
+
+  await fillNewEntry(berlin.page, '85000', 'New tyres')
+  await pressButton(berlin.page, 'Save')
+  await expect.poll(() => listEntries(berlin.api)).toMatchObject([{}, { date: '2027-01-11' }])
+
+  const { page } = await openPhone({ email: berlin.email, timezoneId: 'America/Los_Angeles' })
+  await openServiceBook(page)
+  await expect(page.getByRole('button', { name: /New tyres.*11 Jan/ })).toBeVisible()
+})
+
+test('an entry with a receipt that is saved offline arrives after a restart', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone({ tier: 'premium' })
+  const { page, api } = phone
+  await postServiceEntry(phone, await postVehicle(phone))
+  await openServiceBook(page)
+  await setApiReachable(page, false)
+
+  await fillNewEntry(page, '70000', 'New tyres')
+  await pickDate(page, 'Date', '2025-09-01')
+  await pickFiles(page, [await createPdfFile(['Rechnung 4711'])], 'Add receipt', 'PDF or image file')
+  await page.getByRole('button', { name: 'Rechnung.pdf', exact: true }).waitFor()
+  await pressButton(page, 'Save')
+  await expect(page.getByRole('button', { name: /New tyres.*Waiting/ })).toBeVisible()
+  await openServiceBook(page)
+  await setApiReachable(page, true)
+
+  await expect
+    .poll(() => listEntries(api), { timeout: 45_000 })
+    .toMatchObject([{}, { date: '2025-09-01', attachments: [{ fileName: 'Rechnung.pdf' }] }])
+})
+
+test('the export holds every entry uncut, its photos and its receipts', async ({ openPhone }) => {
+  const phone = await openPhone({ tier: 'premium' })
+  const { page, api } = phone
+  const vehicleId = await postVehicle(phone)
+  const description = `${'Zahnriemen und Wasserpumpe erneuert.\n'.repeat(55)}ENDE`
+  await postServiceEntry(phone, vehicleId, { date: '2025-03-01', mileageKm: 60_000, description })
+  await postServiceEntry(phone, vehicleId, {
+    workshop: 'Müller & Söhne <GmbH>',
+    receipts: [await createPdfFile(['Rechnung 4711']), await createPhoto(page)],
+    photos: [await createPhoto(page, { seed: 2 })],
+  })
+  await openServiceBook(page)
+
+  await pressButton(page, 'Export history')
+  await pressButton(page, 'Create PDF')
+  await waitForPdf(page)
+
+  const pdf = await readPdf((await fetchDocument(api, 'serviceHistory')).bytes)
+  expect(pdf.text.match(/Zahnriemen und Wasserpumpe erneuert/g)).toHaveLength(55)
+  for (const text of ['ENDE', 'Müller & Söhne <GmbH>', 'Kilometerverlauf', 'selbst erfasst']) {
+    expect(pdf.text).toContain(text)
+  }
+  expect(pdf.imageCount).toBe(2)
+  expect(pdf.pageTexts.at(-1)).toMatch(/Beleg 2.*Rechnung 4711.*keine Rechtsberatung/)
+})
+
+test('an encrypted receipt is named and does not fail the export', async ({ openPhone }) => {
+  const phone = await openPhone({ tier: 'premium' })
+  const { page, api } = phone
+  const receipts = [await createPdfFile(['Geheim'], { password: 'secret' })]
+  await postServiceEntry(phone, await postVehicle(phone), { receipts })
+  await openServiceBook(page)
+
+  await pressButton(page, 'Export history')
+  await pressButton(page, 'Create PDF')
+
+  await expect(page.getByText('Not everything is in the PDF')).toBeVisible()
+  const pdf = await readPdf((await fetchDocument(api, 'serviceHistory')).bytes)
+  expect(pdf.text).toContain('Beleg 1 fehlt: verschlüsselt')
+})
+
+test('an export without costs and receipts holds neither', async ({ openPhone }) => {
+  const phone = await openPhone({ tier: 'premium' })
+  const { page, api } = phone
+  const receipts = [await createPdfFile(['Rechnung 4711'])]
+  await postServiceEntry(phone, await postVehicle(phone), { receipts, costCents: 32_900 })
+  await openServiceBook(page)
+
+  await pressButton(page, 'Export history')
+  await choose(page, 'Leave out')
+  await pressButton(page, 'Create PDF')
+
+  const pdf = await readPdf((await fetchDocument(api, 'serviceHistory')).bytes)
+  expect(pdf.text).not.toMatch(/329,00|4711/)
+})
