@@ -73,7 +73,12 @@ test('an entry with a receipt that is saved offline arrives after a restart', as
 
   await fillNewEntry(page, '70000', 'New tyres')
   await pickDate(page, 'Date', '2025-09-01')
-  await pickFiles(page, [await createPdfFile(['Rechnung 4711'])], 'Add receipt', 'PDF or image file')
+  await pickFiles(
+    page,
+    [await createPdfFile(['Rechnung 4711'])],
+    'Add receipt',
+    'PDF or image file',
+  )
   await page.getByRole('button', { name: /^Rechnung.pdf/ }).waitFor()
   await pressButton(page, 'Save')
   await expect(page.getByRole('button', { name: /New tyres.*Waiting/ })).toBeVisible()

@@ -194,6 +194,15 @@ describe('sending a history', () => {
   })
 })
 
+test('the garage lists an open transfer whose vehicle was deleted', async () => {
+  const routes = { 'GET /transfers': createPage([{ ...TRANSFER, vehicleId: null }]) }
+  await openApp('Tabs', undefined, { routes })
+
+  await pressButton(/ABCD 2345/)
+
+  expect(await screen.findByRole('button', { name: 'Revoke transfer' })).toBeOnTheScreen()
+})
+
 describe('receiving a history', () => {
   const params = { transferCode: TRANSFER.transferCode }
   const preview = { summary: SUMMARY, matchingVehicleId: GOLF.id, receivedVehicleId: null }

@@ -14,7 +14,6 @@ import type { Transfer, TransferPreview } from '@/services/transferService'
 import { ignoreNotFound } from '@/stores/collection'
 import { createRecordCache } from '@/stores/recordCache'
 import { refreshServiceBook } from '@/stores/serviceEntries'
-import { vehicles } from '@/stores/vehicles'
 
 const transferCache = createRecordCache<Transfer>('transfers')
 
@@ -58,9 +57,9 @@ export const revokeTransfer = async (transferId: string): Promise<void> => {
   await transferCache.removeRecords([transferId])
 }
 
-/** Refreshes the vehicles too, because the preview can name one that is not cached yet. */
+/** Refreshes the book too, because the preview can name a vehicle that is not cached yet. */
 export const previewTransfer = async (transferCode: string): Promise<TransferPreview> => {
-  const [preview] = await Promise.all([fetchTransferPreview(transferCode), vehicles.refresh()])
+  const [preview] = await Promise.all([fetchTransferPreview(transferCode), refreshServiceBook()])
   return preview
 }
 

@@ -3,7 +3,7 @@ import { truncateText } from '@/utils/fileName'
 import { compareReadings } from '@/utils/mileage'
 import { matchesQuery } from '@/utils/search'
 
-const MAX_TITLE_LENGTH = 80
+const MAX_TITLE_LENGTH = 60
 const MAX_WORKSHOP_SUGGESTIONS = 3
 
 export const ATTACHMENT_KINDS = ['receipt', 'photo'] as const
@@ -18,7 +18,7 @@ export interface HistoryCounts {
 export const getEntryTitle = ({ description }: Pick<ServiceEntry, 'description'>): string => {
   const [firstLine = ''] = description.split(/[\r\n]/, 1)
   const title = truncateText(firstLine, MAX_TITLE_LENGTH)
-  return title === firstLine ? title : `${title}…`
+  return title === firstLine ? title : `${title.trimEnd()}…`
 }
 
 export const sortNewestFirst = (entries: ServiceEntry[]): ServiceEntry[] =>

@@ -40,7 +40,7 @@ const HistoryContentsCard = ({
         subtitle={t('serviceBook.contents.entryDetails')}
       />
       <ListRow
-        icon={isExcluded ? 'eye-off-outline' : 'receipt'}
+        icon={isExcluded ? 'eye-off-outline' : 'receipt-text-outline'}
         tone={includeCostsAndReceipts ? 'accent' : 'neutral'}
         title={t('serviceBook.contents.costsAndReceipts')}
         subtitle={

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 
 import AppText from '@/components/AppText'
 import AttachmentGrid from '@/components/attachments/AttachmentGrid'
@@ -69,9 +70,12 @@ const ServiceEntryScreen = ({ navigation, route }: ScreenProps<'ServiceEntry'>) 
       <Card>
         <StatisticRow statistics={statistics} />
         {entry.workshop ? (
-          <StatisticRow
-            statistics={[{ label: t('serviceBook.entry.workshop'), value: entry.workshop }]}
-          />
+          <View accessible>
+            <AppText variant="bodyStrong">{entry.workshop}</AppText>
+            <AppText variant="caption" isSecondary>
+              {t('serviceBook.entry.workshop')}
+            </AppText>
+          </View>
         ) : null}
       </Card>
       {ATTACHMENT_KINDS.map((kind) => {

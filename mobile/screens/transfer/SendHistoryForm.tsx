@@ -74,6 +74,12 @@ const SendHistoryForm = ({
     scrollRef.current?.scrollToEnd()
   }
 
+  const selectMethod = (isBuyerCode: boolean): void => {
+    setUsesBuyerCode(isBuyerCode)
+    // The code field appears below the fold, and exists only after the next render.
+    requestAnimationFrame(() => scrollRef.current?.scrollToEnd())
+  }
+
   const send = useAction(
     async () => {
       if (includeCosts === null) {
@@ -149,7 +155,7 @@ const SendHistoryForm = ({
               { value: true, label: t('transfers.send.buyerCode') },
             ]}
             value={usesBuyerCode}
-            onSelect={setUsesBuyerCode}
+            onSelect={selectMethod}
           />
         )}
         {usesBuyerCode && (

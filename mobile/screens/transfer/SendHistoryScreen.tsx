@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next'
 
-import RecordList from '@/components/RecordList'
-import Screen from '@/components/Screen'
 import Card from '@/components/Card'
 import ListRow from '@/components/ListRow'
+import RecordList from '@/components/RecordList'
+import Screen from '@/components/Screen'
 import { useRefresh } from '@/hooks/useRefresh'
 import type { ScreenProps } from '@/navigation/types'
 import SendHistoryForm from '@/screens/transfer/SendHistoryForm'
