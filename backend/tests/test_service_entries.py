@@ -126,6 +126,15 @@ async def test_deleting_an_entry_deletes_its_files(settings, owner, vehicle_id):
     assert list_stored_files(settings) == []
 
 
+async def test_deleting_a_vehicle_deletes_the_attachments_of_its_entries(owner, vehicle_id):
+    entry = await create_entry_with_files(owner, vehicle_id)
+
+    await owner.client.delete(f"/vehicles/{vehicle_id}")
+
+    response = await owner.client.get(f"/attachments/{entry['attachments'][0]['id']}")
+    assert response.status_code == 404
+
+
 async def test_list_filters_by_vehicle(owner, vehicle_id):
     entry = (await post_entry(owner, vehicle_id)).json()
     await post_entry(owner, await create_vehicle(owner))
