@@ -87,15 +87,6 @@ const CodeEntry = ({ kind, label, code, onChange, onComplete, error }: CodeEntry
         returnKeyType="done"
         style={styles.code}
       />
-      <ButtonRow
-        secondary={{ label: t('contract.code.paste'), onPress: pasteCode.run }}
-        primary={{
-          label: t('contract.code.scan'),
-          variant: 'outline',
-          icon: 'qrcode-scan',
-          onPress: openScanner.run,
-        }}
-      />
       {scanner === 'denied' && (
         <Banner
           icon="camera-off-outline"
@@ -107,6 +98,15 @@ const CodeEntry = ({ kind, label, code, onChange, onComplete, error }: CodeEntry
       {scanner === 'failed' && (
         <Banner icon="camera-off-outline" message={t('contract.code.cameraFailed')} />
       )}
+      <ButtonRow
+        secondary={{ label: t('contract.code.paste'), onPress: pasteCode.run }}
+        primary={{
+          label: t('contract.code.scan'),
+          variant: 'outline',
+          icon: 'qrcode-scan',
+          onPress: openScanner.run,
+        }}
+      />
       {scanner === 'open' && (
         <QrScanSheet
           error={wrongKindError}

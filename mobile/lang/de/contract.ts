@@ -91,7 +91,7 @@ export default {
   },
   presence: {
     online: 'ist online',
-    away: 'ist gerade nicht im Vertrag',
+    away: 'ist offline',
     unknown: 'Status unbekannt',
     inField: 'bei: {{label}}',
     notJoined: 'Noch nicht dabei',

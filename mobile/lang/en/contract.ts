@@ -90,7 +90,7 @@ export default {
   },
   presence: {
     online: 'is online',
-    away: 'is away',
+    away: 'is offline',
     unknown: 'Status unknown',
     inField: 'at: {{label}}',
     notJoined: 'Not joined yet',
