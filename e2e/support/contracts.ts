@@ -62,7 +62,7 @@ export const signContract = async (
   return readJson(api.post(`${path}/signatures`, { data }))
 }
 
-/** Opens the first contract on the Tools tab: its summary if completed, and else the editor. */
+/** Opens the user's only contract on the Tools tab: its summary if completed, and else the editor. */
 export const openContract = async (page: Page) => {
   await openTab(page, /Tools|Werkzeuge/)
   await page

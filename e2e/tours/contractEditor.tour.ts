@@ -156,7 +156,7 @@ defineTour('contractStates', async ({ openPhone, capture, texts }) => {
   await openTab(page, common.tabs.Tools)
   await page.getByText('Opel').waitFor()
   await capture(page, 'cards')
-  await openContract(page)
+  await pressRow(page, 'Opel')
   await pressButton(page, contract.actions.title)
   await capture(page, 'solo-actions')
 })
