@@ -45,7 +45,7 @@ const StatusCountList = ({ counts, layout, subject }: StatusCountListProps) => {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, rowGap: 4 },
+  row: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 10, rowGap: 4 },
   column: { gap: 2 },
   entry: { flexDirection: 'row', alignItems: 'center', gap: 3 },
 })
