@@ -1,13 +1,13 @@
 """Engine creation and the unit of work shared by routes, socket handlers and tasks."""
 
-import logging
 from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
 
-from sqlalchemy import URL, make_url
+from sqlalchemy import URL, AdaptedConnection, event, make_url
+from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 
-logger = logging.getLogger(__name__)
+from handschlag.failures import log_failure
 
 AFTER_COMMIT_KEY = "after_commit_callbacks"
 AFTER_ROLLBACK_KEY = "after_rollback_callbacks"
@@ -17,11 +17,22 @@ def build_driver_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+asyncpg")
 
 
+def reject_closed_connection(connection: AdaptedConnection, *_arguments: object) -> None:
+    """Make the pool replace a connection that PostgreSQL has closed, as in a restart.
+
+    `pool_pre_ping` would do the same at the cost of extra round trips for every keystroke.
+    """
+    if connection.driver_connection.is_closed():
+        raise DisconnectionError
+
+
 def create_database_engine(database_url: str, pool_size: int = 5) -> AsyncEngine:
     # hide_parameters keeps contract values and codes out of logged exceptions.
-    return create_async_engine(
+    engine = create_async_engine(
         build_driver_url(database_url), pool_size=pool_size, max_overflow=0, hide_parameters=True
     )
+    event.listen(engine.sync_engine, "checkout", reject_closed_connection)
+    return engine
 
 
 def run_after_commit(session: AsyncSession, callback: Callable[[], Awaitable[object]]) -> None:
@@ -38,9 +49,9 @@ async def run_callbacks(session: AsyncSession, key: str) -> None:
     for callback in session.info.get(key, []):
         try:
             await callback()
-        except Exception:
+        except Exception as error:
             # The transaction's outcome is final, so the caller must still receive it.
-            logger.exception("A callback in %s failed", key)
+            log_failure(f"A callback in {key}", error)
 
 
 @asynccontextmanager

@@ -44,6 +44,10 @@ class RateLimitedError(ApiError):
     status_code = 429
 
 
+class InternalError(ApiError):
+    status_code = 500
+
+
 class UnavailableError(ApiError):
     status_code = 503
 

@@ -38,3 +38,16 @@ async def test_oversized_chunked_body_is_refused(guest_client):
     response = await guest_client.post("/auth/code", content=stream_body())
 
     assert response.status_code == 413
+
+
+async def test_unexpected_error_is_logged_without_its_message(app, guest_client, caplog):
+    @app.get("/failure")
+    async def parse_street(street: str):
+        return int(street)
+
+    response = await guest_client.get("/failure", params={"street": "Ahornweg"})
+
+    assert (response.status_code, response.json()["errorCode"]) == (500, "internalError")
+    assert "ValueError" in caplog.text
+    assert "parse_street" in caplog.text
+    assert "Ahornweg" not in caplog.text

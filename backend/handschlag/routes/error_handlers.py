@@ -1,20 +1,18 @@
 """Serializes every failure as `{errorCode, message, fieldErrors?}`."""
 
-import logging
-
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy.exc import InterfaceError, OperationalError
 from starlette.exceptions import HTTPException
+from starlette.types import ASGIApp, Receive, Scope, Send
+from starlette.types import Message as AsgiMessage
 
-from handschlag.errors import ApiError, UnavailableError
+from handschlag.errors import ApiError
+from handschlag.failures import convert_to_api_error
 from handschlag.lang import common
 from handschlag.lang.message import Message, parse_locale
 from handschlag.schemas.base import ErrorResponse
 from handschlag.schemas.validation import build_validation_error
-
-logger = logging.getLogger(__name__)
 
 
 def build_error_response(
@@ -30,7 +28,39 @@ def build_error_response(
     return JSONResponse(body.model_dump(by_alias=True, exclude_none=True), status_code)
 
 
+class FailureMiddleware:
+    """Answers an unhandled exception with a 500 or 503.
+
+    Starlette re-raises after a handler for `Exception`, and uvicorn would then log the message.
+    """
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] != "http":
+            await self.app(scope, receive, send)
+            return
+
+        has_response_started = False
+
+        async def send_and_record(message: AsgiMessage) -> None:
+            nonlocal has_response_started
+            has_response_started = True
+            await send(message)
+
+        try:
+            await self.app(scope, receive, send_and_record)
+        except Exception as cause:
+            error = convert_to_api_error(f"{scope['method']} {scope['path']!r}", cause)
+            if not has_response_started:
+                response = build_error_response(Request(scope), error.status_code, error.message)
+                await response(scope, receive, send)
+
+
 def register_error_handlers(app: FastAPI) -> None:
+    app.add_middleware(FailureMiddleware)
+
     @app.exception_handler(ApiError)
     async def handle_api_error(request: Request, error: ApiError) -> JSONResponse:
         return build_error_response(request, error.status_code, error.message, error.field_errors)
@@ -48,14 +78,3 @@ def register_error_handlers(app: FastAPI) -> None:
         response = build_error_response(request, error.status_code, message)
         response.headers.update(error.headers or {})
         return response
-
-    @app.exception_handler(ConnectionError)
-    @app.exception_handler(InterfaceError)
-    @app.exception_handler(OperationalError)
-    async def handle_lost_connection(request: Request, error: Exception) -> JSONResponse:
-        logger.warning("Backing service unavailable: %s", type(error).__name__)
-        return await handle_api_error(request, UnavailableError(common.SERVICE_UNAVAILABLE))
-
-    @app.exception_handler(Exception)
-    async def handle_unexpected_error(request: Request, _error: Exception) -> JSONResponse:
-        return build_error_response(request, 500, common.INTERNAL_ERROR)
