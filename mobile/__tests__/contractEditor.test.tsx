@@ -264,7 +264,7 @@ describe('states', () => {
     await openEditor()
     const parties = [{ role: 'buyer', fieldKey: 'buyer.lastName' }]
 
-    await broadcast('presence', { contractId: CONTRACT_ID, parties })
+    await broadcast('presence', { contractId: CONTRACT_ID, parties, revision: 1 })
 
     expect(screen.getByText('at: Last name')).toBeOnTheScreen()
   })

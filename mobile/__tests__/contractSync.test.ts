@@ -164,6 +164,38 @@ test('a pull that an event overtook is repeated', async () => {
   expect(getContract(CONTRACT_ID)).toMatchObject({ revision: 3, status: 'signing' })
 })
 
+describe('a presence event', () => {
+  const broadcastEdit = (contract, revision) =>
+    socketServer.broadcast(
+      'field:updated',
+      createFieldEvent(contract, 'buyer.lastName', 'Weber', { revision }),
+    )
+  const broadcastPresence = (revision) =>
+    socketServer.broadcast('presence', { contractId: CONTRACT_ID, revision, parties: [] })
+
+  test('pulls a change whose event was lost, also after a later event', async () => {
+    const { contract, routes } = await openContract()
+    routes[CONTRACT_ROUTE] = createContract({ revision: 3, status: 'signing' })
+    broadcastEdit(contract, 3)
+
+    broadcastPresence(3)
+
+    await waitFor(() => expect(getContract(CONTRACT_ID).status).toBe('signing'))
+  })
+
+  test('pulls nothing after consecutive events', async () => {
+    const { contract, routes } = await openContract()
+    routes[CONTRACT_ROUTE] = jest.fn(() => createContract({ revision: 3 }))
+    broadcastEdit(contract, 2)
+    broadcastEdit(contract, 3)
+
+    broadcastPresence(3)
+    await refreshContract(CONTRACT_ID)
+
+    expect(routes[CONTRACT_ROUTE]).toHaveBeenCalledTimes(1)
+  })
+})
+
 test('the room stays joined while a second screen uses it', async () => {
   await openContract()
 

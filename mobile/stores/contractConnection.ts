@@ -7,12 +7,14 @@ import { createContractSocket, emitRequest } from '@/services/contractSocket'
 import type { ContractSocket, SocketRequests } from '@/services/contractSocket'
 import type { ContractFieldKey } from '@/services/contractTypes'
 import { subscribeToResume, useIsOnline } from '@/stores/connectivity'
+import { applyClearedSignatures, applyStatusChange } from '@/stores/contractEvents'
 import {
-  applyClearedSignatures,
-  applyFieldUpdate,
-  applyStatusChange,
-} from '@/stores/contractEvents'
-import { isPendingEdit, refreshContract, updateContract } from '@/stores/contracts'
+  isContractSynced,
+  isPendingEdit,
+  refreshContract,
+  storeFieldUpdate,
+  updateContract,
+} from '@/stores/contracts'
 import { addSessionEndListener, endSession } from '@/stores/session'
 import { flushQueue, useQueuedWrites } from '@/stores/writeQueue'
 
@@ -128,9 +130,7 @@ const addConnectionListeners = (socket: ContractSocket): void => {
 }
 
 const addContractListeners = (socket: ContractSocket): void => {
-  socket.on('field:updated', (event) => {
-    void updateContract(event.contractId, (contract) => applyFieldUpdate(contract, event))
-  })
+  socket.on('field:updated', (event) => void storeFieldUpdate(event))
   socket.on('signatures:cleared', (event) => {
     void updateContract(event.contractId, (contract) => applyClearedSignatures(contract, event))
     refreshContract(event.contractId).catch(ignoreFailure)
@@ -139,8 +139,12 @@ const addContractListeners = (socket: ContractSocket): void => {
     void updateContract(event.contractId, (contract) => applyStatusChange(contract, event))
     refreshContract(event.contractId).catch(ignoreFailure)
   })
-  socket.on('presence', ({ contractId, parties }) => {
+  socket.on('presence', ({ contractId, parties, revision }) => {
     usePartiesByContractId.setState({ [contractId]: parties })
+    // The server repeats this event, so it repairs a lost broadcast and a failed pull.
+    if (!isContractSynced(contractId, revision)) {
+      refreshContract(contractId).catch(ignoreFailure)
+    }
   })
 }
 

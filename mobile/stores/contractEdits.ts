@@ -5,8 +5,7 @@ import i18n from '@/lang/i18n'
 import type { Schemas } from '@/services/apiTypes'
 import type { ContractFieldKey, FieldValues } from '@/services/contractTypes'
 import { sendRequest } from '@/stores/contractConnection'
-import { applyFieldUpdate } from '@/stores/contractEvents'
-import { FIELD_EDIT_WRITE_TYPE, getContract, updateContract } from '@/stores/contracts'
+import { FIELD_EDIT_WRITE_TYPE, getContract, storeFieldUpdate } from '@/stores/contracts'
 import type { QueuedWrite } from '@/stores/queuedWrite'
 import { getServerTimeMs } from '@/stores/serverClock'
 import { defineWriteType, discardWrites, useQueuedWrites } from '@/stores/writeQueue'
@@ -17,8 +16,7 @@ const fieldEditType = defineWriteType<Schemas['FieldUpdateRequest'], Schemas['Fi
   {
     type: FIELD_EDIT_WRITE_TYPE,
     send: (request) => sendRequest('field:update', request),
-    onAcknowledged: (event) =>
-      updateContract(event.contractId, (contract) => applyFieldUpdate(contract, event)),
+    onAcknowledged: storeFieldUpdate,
     describe: ({ fieldKey }) =>
       i18n.t('contract.editDescription', { label: i18n.t(`contractFields.labels.${fieldKey}`) }),
   },

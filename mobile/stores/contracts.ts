@@ -3,8 +3,10 @@ import { create } from 'zustand'
 import { useShallow } from 'zustand/shallow'
 
 import { ApiError } from '@/services/ApiError'
+import type { Schemas } from '@/services/apiTypes'
 import { fetchCatalogue, fetchContract, fetchContracts } from '@/services/contractService'
 import type { Contract, ContractCatalogue, ContractSummary } from '@/services/contractTypes'
+import { applyFieldUpdate } from '@/stores/contractEvents'
 import type { QueuedWrite } from '@/stores/queuedWrite'
 import { createRecordCache } from '@/stores/recordCache'
 import { recordServerTime } from '@/stores/serverClock'
@@ -17,6 +19,8 @@ const contractStore = createUserStore<Contract>('contracts')
 const catalogueStore = createUserStore<ContractCatalogue>('contractCatalogue')
 const clearedSignatureNotices = createUserStore<true>('clearedSignatureNotices')
 const useIsGoneById = create<Record<string, boolean>>(() => ({}))
+// The revision up to which no change is missing. `Contract.revision` also advances past a lost event.
+const syncedRevisionById = new Map<string, number>()
 
 export const contractSummaries = createRecordCache<ContractSummary>('contractSummaries')
 
@@ -86,8 +90,21 @@ export const updateContract = async (
   }
 }
 
+/** Stores the broadcast or the acknowledgement of an edit. */
+export const storeFieldUpdate = (event: Schemas['FieldUpdatedEvent']): Promise<void> => {
+  if (syncedRevisionById.get(event.contractId) === event.revision - 1) {
+    syncedRevisionById.set(event.contractId, event.revision)
+  }
+  return updateContract(event.contractId, (contract) => applyFieldUpdate(contract, event))
+}
+
+/** Whether every change up to `revision` has reached the phone. */
+export const isContractSynced = (id: string, revision: number): boolean =>
+  revision <= (syncedRevisionById.get(id) ?? -1)
+
 const putResponse = async (contract: Contract): Promise<void> => {
   useIsGoneById.setState({ [contract.id]: false })
+  syncedRevisionById.set(contract.id, contract.revision)
   await Promise.all([
     recordServerTime(contract.serverTime),
     putContract(contract),

@@ -1,12 +1,13 @@
 """The contract events that the app emits."""
 
 import asyncio
-import logging
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from handschlag.context import AppContext
+from handschlag.failures import log_failure
 from handschlag.realtime.handlers import SocketClient, register_handler
+from handschlag.realtime.reconciliation import disconnect_stale_sockets
 from handschlag.schemas.contracts.events import (
     ContractRoomRequest,
     FieldUpdateRequest,
@@ -17,8 +18,6 @@ from handschlag.schemas.contracts.events import (
 from handschlag.services.contracts import presence
 from handschlag.services.contracts.changes import begin_change
 from handschlag.services.contracts.fields import update_field
-
-logger = logging.getLogger(__name__)
 
 
 async def handle_join(
@@ -65,6 +64,7 @@ async def renew_presence_periodically(context: AppContext) -> None:
     while True:
         await asyncio.sleep(presence.RENEWAL_INTERVAL.total_seconds())
         try:
+            await disconnect_stale_sockets(context)
             await presence.renew_presence(context)
-        except Exception:
-            logger.exception("Presence renewal failed")
+        except Exception as error:
+            log_failure("Presence renewal", error)

@@ -135,8 +135,10 @@ class Peer:
             "field:update", **build_update(self.contract_id, key, value, updated_at)
         )
 
-    async def wait_for_event(self, event_name, predicate=lambda _payload: True):
-        async with asyncio.timeout(EVENT_TIMEOUT_SECONDS):
+    async def wait_for_event(
+        self, event_name, predicate=lambda _payload: True, timeout_seconds=EVENT_TIMEOUT_SECONDS
+    ):
+        async with asyncio.timeout(timeout_seconds):
             while not predicate(payload := await self.queues[event_name].get()):
                 pass
         return payload

@@ -67,6 +67,7 @@ class PresenceEvent(Schema):
     """`presence`, from the server: every party that has the contract open."""
 
     contract_id: UUID
+    revision: int
     parties: list[PartyPresence]
 
 

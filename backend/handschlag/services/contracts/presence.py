@@ -1,5 +1,6 @@
 """Who has a contract open, and in which field. The rows are shared by all API processes."""
 
+from collections import defaultdict
 from collections.abc import Collection
 from datetime import timedelta
 from functools import partial
@@ -15,11 +16,17 @@ from handschlag.context import AppContext
 from handschlag.database import open_transaction, run_after_commit
 from handschlag.lang.message import Locale
 from handschlag.models.auth import AuthSession
-from handschlag.models.contract import ContractPresence
+from handschlag.models.contract import Contract, ContractPresence
 from handschlag.schemas.contracts.events import PartyPresence, PresenceEvent
 from handschlag.services.auth_sessions import list_socket_ids
 from handschlag.services.contracts.changes import Change
-from handschlag.services.contracts.rooms import emit_event, enter_rooms, get_room, leave_rooms
+from handschlag.services.contracts.rooms import (
+    emit_event,
+    enter_rooms,
+    get_room,
+    leave_rooms,
+    list_local_socket_ids,
+)
 from handschlag.services.contracts.state import get_own_role
 
 RENEWAL_INTERVAL = timedelta(seconds=15)
@@ -30,21 +37,23 @@ async def broadcast_presence(context: AppContext, contract_ids: Collection[UUID]
     """Emit the committed state. Of a party's several sockets, the last one focused counts."""
     if not contract_ids:
         return
-    parties: dict[UUID, dict[ContractRole, PartyPresence]] = {
-        contract_id: {} for contract_id in contract_ids
-    }
+    parties: dict[tuple[UUID, int], dict[ContractRole, PartyPresence]] = defaultdict(dict)
     async with open_transaction(context.engine) as session:
-        for presence in await session.scalars(
-            select(ContractPresence)
+        for presence, revision in await session.execute(
+            select(ContractPresence, Contract.revision)
+            .join(Contract)
             .where(
                 ContractPresence.contract_id.in_(contract_ids),
                 ContractPresence.expires_at > get_current_time(),
             )
             .order_by(ContractPresence.focused_at)
         ):
-            parties[presence.contract_id][presence.role] = PartyPresence.model_validate(presence)
-    for contract_id, party_by_role in parties.items():
-        event = PresenceEvent(contract_id=contract_id, parties=list(party_by_role.values()))
+            party = PartyPresence.model_validate(presence)
+            parties[presence.contract_id, revision][presence.role] = party
+    for (contract_id, revision), party_by_role in parties.items():
+        event = PresenceEvent(
+            contract_id=contract_id, revision=revision, parties=list(party_by_role.values())
+        )
         await emit_event(context, "presence", event, get_room(contract_id))
 
 
@@ -117,10 +126,10 @@ async def set_focused_field(
 async def renew_presence(context: AppContext) -> None:
     """Extend the rows of this process's sockets and delete those that a dead process left.
 
-    The broadcast for every renewed contract also repairs a lost or reordered event.
+    The broadcast for every renewed contract reaches this process's sockets without Redis. Its
+    revision tells the app whether it has missed an event.
     """
-    participants = context.socket_server.manager.get_participants("/", None)
-    socket_ids = literal([socket_id for socket_id, _ in participants], ARRAY(Text))
+    socket_ids = literal(list_local_socket_ids(context), ARRAY(Text))
     now = get_current_time()
     async with open_transaction(context.engine) as session:
         renewed_contract_ids = await session.scalars(

@@ -14,6 +14,15 @@ def get_room(contract_id: UUID, locale: Locale | None = None) -> str:
     return f"contract:{contract_id}:{locale}" if locale else f"contract:{contract_id}"
 
 
+def list_rooms(contract_id: UUID) -> list[str]:
+    return [get_room(contract_id, locale) for locale in (*LOCALES, None)]
+
+
+def list_local_socket_ids(context: AppContext) -> list[str]:
+    """Return the sockets of this process that have completed their handshake."""
+    return [socket_id for socket_id, _ in context.socket_server.manager.get_participants("/", None)]
+
+
 async def enter_rooms(
     context: AppContext, socket_id: str, contract_id: UUID, locale: Locale
 ) -> None:
@@ -23,8 +32,8 @@ async def enter_rooms(
 
 async def leave_rooms(context: AppContext, socket_id: str, contract_id: UUID) -> None:
     """`socket_id` may belong to another process."""
-    for locale in (*LOCALES, None):
-        await context.socket_server.leave_room(socket_id, get_room(contract_id, locale))
+    for room in list_rooms(contract_id):
+        await context.socket_server.leave_room(socket_id, room)
 
 
 async def emit_event(
