@@ -1,0 +1,92 @@
+"""The limits that no area's own tests show. Each refusal names its limit."""
+
+from uuid import uuid4
+
+import pytest
+
+from tests.contracts.support import create_host
+from tests.service_histories import create_vehicle, post_entry
+
+MEGABYTE = 1024 * 1024
+MULTIPART_TYPE = "multipart/form-data; boundary=x"
+FILE_PART_HEADER = b'--x\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n'
+
+body_limits = pytest.mark.parametrize(
+    ("path", "content_type", "megabytes"),
+    [
+        ("/vehicles", "application/json", 1),
+        ("/attachments", MULTIPART_TYPE, 10),
+        ("/documents", MULTIPART_TYPE, 100),
+    ],
+)
+
+
+class OversizedBody:
+    """A stream of `megabytes` that counts how many of them the server has read."""
+
+    def __init__(self, megabytes):
+        self.megabytes = megabytes
+        self.read_megabytes = 0
+
+    async def __aiter__(self):
+        yield FILE_PART_HEADER
+        while self.read_megabytes < self.megabytes:
+            self.read_megabytes += 1
+            yield bytes(MEGABYTE)
+
+
+@pytest.fixture
+async def account(create_account):
+    return await create_account("premium")
+
+
+@body_limits
+async def test_declared_oversized_body_is_refused_unread(account, path, content_type, megabytes):
+    body = OversizedBody(megabytes + 1)
+    headers = {"Content-Type": content_type, "Content-Length": str(body.megabytes * MEGABYTE)}
+
+    response = await account.client.post(path, content=body, headers=headers)
+
+    assert (response.status_code, body.read_megabytes) == (413, 0)
+    assert f" {megabytes} MB" in response.json()["message"]
+
+
+@body_limits
+async def test_chunked_body_is_read_only_up_to_the_limit(account, path, content_type, megabytes):
+    body = OversizedBody(megabytes + 10)
+
+    response = await account.client.post(path, content=body, headers={"Content-Type": content_type})
+
+    assert response.status_code == 413
+    assert body.read_megabytes <= megabytes + 1
+
+
+@pytest.mark.parametrize(
+    ("fields", "expected_text"),
+    [
+        ({"workshop": "x" * 201}, "at most 200 characters"),
+        ({"description": "x" * 10_001}, "at most 10000 characters"),
+        ({"attachmentIds": [str(uuid4()) for _ in range(21)]}, "at most 20 items"),
+    ],
+    ids=["single-line text", "multi-line text", "attachments"],
+)
+async def test_service_entry_above_a_limit_is_refused(account, fields, expected_text):
+    response = await post_entry(account, await create_vehicle(account), **fields)
+
+    assert response.status_code == 422
+    assert expected_text in response.json()["message"]
+
+
+async def test_signature_above_the_point_limit_is_refused(context, account):
+    host = await create_host(context, account, mode="solo")
+
+    response = await host.sign(strokes=[[[index, 0] for index in range(10_001)]])
+
+    assert response.status_code == 422
+    assert "10000 points" in response.json()["message"]
+
+
+async def test_page_size_above_the_limit_is_refused(account):
+    response = await account.client.get("/vehicles", params={"limit": 2001})
+
+    assert (response.status_code, response.json()["message"]) == (422, "The maximum is 2000.")
