@@ -156,18 +156,13 @@ test("a sale with a deposit leads from the seller's garage to the buyer's", asyn
 
   await test.step('Wednesday: an amount below the price warns both', async () => {
     await fillHandoverFields(seller.page, buyer.page)
+    await getField(seller.page, de.contractFields.labels.handover.receivedAmount).blur()
 
-    await expect(
-      seller.page.getByText(/500,00.*weniger|weniger.*500,00|fehlen.*500,00/),
-    ).toBeVisible()
-    await expect(
-      buyer.page.getByText(/€500\.00 .*(less|below|missing)|(less|below).*€500\.00/),
-    ).toBeVisible()
+    await expect(seller.page.getByText(/500,00\s€ unter dem Kaufpreis/)).toBeVisible()
+    await expect(buyer.page.getByText('€500.00 below the price')).toBeVisible()
   })
 
   await test.step('both sign the handover, and its protocol is saved', async () => {
-    await pressButton(seller.page, de.contract.footer.review)
-    await pressButton(seller.page, de.common.back)
     await typeInto(seller.page, de.contractFields.labels.handover.receivedAmount, '12.000')
     await reviewAndSign(seller.page, 'seller', de)
     await reviewAndSign(buyer.page, 'buyer', en)

@@ -2,6 +2,7 @@ const path = require('node:path')
 
 const permissionTexts = require('./lang/native.json')
 const { version } = require('./package.json')
+const { addFirebaseConfig } = require('./plugins/firebaseConfig')
 
 const APP_ID = process.env.APP_ID ?? 'de.handschlag.app'
 const BRAND_COLOR = '#c2410c'
@@ -11,7 +12,7 @@ const DARK_BRAND_COLOR = '#7c2d12'
 const resolvePath = (relativePath) => path.join(__dirname, relativePath)
 
 /** @type {import('expo/config').ExpoConfig} */
-module.exports = {
+const config = {
   name: 'Handschlag',
   slug: 'handschlag',
   scheme: 'handschlag',
@@ -23,8 +24,8 @@ module.exports = {
   locales: { de: { ios: permissionTexts.de }, en: { ios: permissionTexts.en } },
   ios: {
     bundleIdentifier: APP_ID,
-    associatedDomains: process.env.PASSKEY_RP_ID
-      ? [`webcredentials:${process.env.PASSKEY_RP_ID}`]
+    associatedDomains: process.env.PASSKEY_DOMAIN
+      ? [`webcredentials:${process.env.PASSKEY_DOMAIN}`]
       : undefined,
     config: { usesNonExemptEncryption: false },
   },
@@ -83,3 +84,5 @@ module.exports = {
     [resolvePath('plugins/withAsyncStorageSize.js'), { megabytes: 200 }],
   ],
 }
+
+module.exports = addFirebaseConfig(config)

@@ -14,6 +14,8 @@ import MissingCheck from '@/screens/check/MissingCheck'
 import StepRow from '@/screens/check/StepRow'
 import { useDeleteCheck, useReopenCheck } from '@/screens/check/useCheckActions'
 import VerdictCard from '@/screens/check/VerdictCard'
+import { buildBuyerPreset } from '@/screens/contract/presets'
+import { openNewContract } from '@/screens/contract/startContract'
 import { useReportProgress } from '@/stores/checkReports'
 import { useCheck } from '@/stores/checks'
 import { refreshDocuments } from '@/stores/documents'
@@ -68,6 +70,12 @@ const CheckResultScreen = ({ route }: ScreenProps<'CheckResult'>) => {
       footer={<CheckResultFooter check={check} />}
     >
       <VerdictCard steps={steps} />
+      <Button
+        variant="outline"
+        icon="file-sign"
+        label={t('signing.buyVehicle')}
+        onPress={() => openNewContract(buildBuyerPreset(check))}
+      />
       {renderFindings(t('checks.result.criticalDefects'), criticalDefects)}
       {renderFindings(
         t(criticalDefects.length > 0 ? 'checks.result.otherDefects' : 'checks.statusTotals.defect'),

@@ -4,6 +4,7 @@ import EmptyState from '@/components/EmptyState'
 import Screen from '@/components/Screen'
 import { useRefresh } from '@/hooks/useRefresh'
 import type { ScreenProps } from '@/navigation/types'
+import SellVehicleButton from '@/screens/contract/SellVehicleButton'
 import VehicleAppointmentsSection from '@/screens/garage/VehicleAppointmentsSection'
 import VehicleDataSection from '@/screens/garage/VehicleDataSection'
 import VehicleHero from '@/screens/garage/VehicleHero'
@@ -36,6 +37,7 @@ const VehicleDetailScreen = ({ navigation, route }: ScreenProps<'VehicleDetail'>
     <Screen
       title={getVehicleName(vehicle)}
       actions={[{ icon: 'pencil-outline', label: t('common.edit'), onPress: openForm }]}
+      footer={<SellVehicleButton vehicle={vehicle} />}
     >
       <VehicleHero vehicle={vehicle} />
       <VehicleAppointmentsSection vehicleId={vehicleId} />
