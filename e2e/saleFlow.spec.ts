@@ -73,7 +73,7 @@ const fillSellerFields = async (page: Page) => {
   await choose(page, labels.vehicle.mileageAccuracy, choices.asShown)
   await openSection(page, sections.payment)
   await typeInto(page, labels.payment.price, '12.000,-')
-  await typeInto(page, labels.payment.deposit, '500')
+  await typeInto(page, `${labels.payment.deposit} (optional)`, '500')
   await choose(page, labels.payment.method, choices.cash)
   await openSection(page, sections.condition)
   for (const key of ['isSoleOwner', 'hasOriginalEngine']) {
