@@ -1,6 +1,7 @@
 """The application factory. Each entry point passes its own integrations."""
 
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -24,6 +25,8 @@ from handschlag.settings import Settings
 
 @asynccontextmanager
 async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    # Keeps the modules loaded so far out of full collections, which block the event loop.
+    gc.freeze()
     presence_task = asyncio.create_task(renew_presence_periodically(app.state.context))
     yield
     presence_task.cancel()

@@ -1,4 +1,5 @@
 import socketio
+from socketio.packet import Packet
 
 from handschlag.context import AppContext
 from handschlag.realtime.connections import register_connection_handlers
@@ -7,10 +8,17 @@ from handschlag.realtime.contracts import register_contract_handlers
 MAX_MESSAGE_BYTES = 1024 * 1024
 
 
+class JsonPacket(Packet):
+    """No event holds bytes, so the library need not search every payload for them."""
+
+    uses_binary_events = False
+
+
 def create_socket_server(manager: socketio.AsyncManager) -> socketio.AsyncServer:
     # The handshake carries a token and no cookie, so the Origin header grants nothing.
     return socketio.AsyncServer(
         client_manager=manager,
+        serializer=JsonPacket,
         async_mode="asgi",
         transports=["websocket"],
         cors_allowed_origins="*",
