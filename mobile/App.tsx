@@ -13,6 +13,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 
 import DialogHost from '@/components/DialogHost'
+import { OverlayLayer } from '@/components/Overlay'
 import ThemeProvider from '@/components/ThemeProvider'
 import ToastHost from '@/components/ToastHost'
 import type { Device } from '@/device/Device'
@@ -62,7 +63,9 @@ const App = ({ device, apiUrl }: AppProps) => {
               onReady={SplashScreen.hide}
             >
               <ThemeProvider>
-                <RootNavigator />
+                <OverlayLayer>
+                  <RootNavigator />
+                </OverlayLayer>
                 <DialogHost />
               </ThemeProvider>
             </NavigationContainer>

@@ -1,3 +1,4 @@
+import { NavigationContainer } from '@react-navigation/native'
 import { render, screen, userEvent } from '@testing-library/react-native'
 import { openSettings } from 'expo-linking'
 import { useState } from 'react'
@@ -19,16 +20,18 @@ const PickerHost = ({ kind }) => {
   const [attachments, setAttachments] = useState([])
   return (
     <GestureHandlerRootView>
-      <ThemeProvider>
-        <AttachmentPicker
-          label="Files"
-          kind={kind}
-          attachments={attachments}
-          maxCount={2}
-          onChange={setAttachments}
-        />
-        <DialogHost />
-      </ThemeProvider>
+      <NavigationContainer>
+        <ThemeProvider>
+          <AttachmentPicker
+            label="Files"
+            kind={kind}
+            attachments={attachments}
+            maxCount={2}
+            onChange={setAttachments}
+          />
+          <DialogHost />
+        </ThemeProvider>
+      </NavigationContainer>
       <ToastHost />
     </GestureHandlerRootView>
   )

@@ -1,13 +1,18 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, View } from 'react-native'
-import { Modal, Portal } from 'react-native-paper'
+import { ScrollView, useWindowDimensions, View } from 'react-native'
+import Animated, { SlideInDown } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import AppText from '@/components/AppText'
 import IconButton from '@/components/IconButton'
-import { contentColumn, layout } from '@/config/theme'
+import Overlay from '@/components/Overlay'
+import { layout } from '@/config/theme'
 import { createThemedStyles } from '@/hooks/useTheme'
+
+const MAX_HEIGHT_RATIO = 0.95
+const SLIDE_DURATION_MS = 240
+const TOP_CORNERS = { borderTopLeftRadius: 20, borderTopRightRadius: 20 }
 
 interface BottomSheetProps {
   title: string
@@ -20,44 +25,42 @@ const BottomSheet = ({ title, onDismiss, children }: BottomSheetProps) => {
   const { t } = useTranslation()
   const styles = useStyles()
   const insets = useSafeAreaInsets()
+  const { width, height } = useWindowDimensions()
+  const size = {
+    width: Math.min(width, layout.maxContentWidth),
+    maxHeight: (height - insets.top) * MAX_HEIGHT_RATIO,
+  }
 
   return (
-    <Portal>
-      <Modal
-        visible
-        onDismiss={onDismiss}
-        overlayAccessibilityLabel={t('common.cancel')}
-        style={styles.wrapper}
-        contentContainerStyle={styles.sheet}
+    <Overlay
+      title={title}
+      onDismiss={onDismiss}
+      overlayAccessibilityLabel={t('common.cancel')}
+      style={styles.wrapper}
+      contentContainerStyle={styles.surface}
+    >
+      <Animated.View
+        role="dialog"
+        entering={SlideInDown.duration(SLIDE_DURATION_MS)}
+        aria-label={title}
+        style={[styles.sheet, size, { paddingBottom: insets.bottom }]}
       >
-        <View
-          role="dialog"
-          aria-label={title}
-          style={[styles.dialog, { paddingBottom: insets.bottom }]}
-        >
-          <View style={styles.heading}>
-            <AppText role="heading" variant="subtitle" style={styles.title}>
-              {title}
-            </AppText>
-            <IconButton icon="close" label={t('common.close')} onPress={onDismiss} />
-          </View>
-          <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+        <View style={styles.heading}>
+          <AppText role="heading" variant="subtitle" style={styles.title}>
+            {title}
+          </AppText>
+          <IconButton icon="close" label={t('common.close')} onPress={onDismiss} />
         </View>
-      </Modal>
-    </Portal>
+        <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+      </Animated.View>
+    </Overlay>
   )
 }
 
 const useStyles = createThemedStyles((colors) => ({
   wrapper: { justifyContent: 'flex-end', marginBottom: 0 },
-  sheet: {
-    ...contentColumn,
-    maxHeight: '95%',
-    borderTopLeftRadius: 20,
-    borderTopRightRadius: 20,
-    backgroundColor: colors.surface,
-  },
-  dialog: { flexShrink: 1 },
+  surface: { ...TOP_CORNERS, alignSelf: 'center' },
+  sheet: { ...TOP_CORNERS, backgroundColor: colors.surface },
   heading: {
     flexDirection: 'row',
     alignItems: 'center',

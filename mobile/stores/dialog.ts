@@ -1,5 +1,7 @@
 import { create } from 'zustand'
 
+import { addSessionEndListener } from '@/stores/session'
+
 export interface Confirmation {
   title: string
   message: string
@@ -13,6 +15,9 @@ interface DialogState {
 }
 
 export const useDialog = create<DialogState>(() => ({ openDialog: null }))
+
+// A dialog can name the user's records, and its action must not run in the next session.
+addSessionEndListener(() => useDialog.getState().openDialog?.close(false))
 
 /** Shows a dialog and resolves to whether the user confirmed it. */
 export const requestConfirmation = (confirmation: Confirmation): Promise<boolean> =>

@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Keyboard, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import AttachmentTile from '@/components/attachments/AttachmentTile'
 import AttachmentViewer from '@/components/attachments/AttachmentViewer'
@@ -23,11 +23,6 @@ const AttachmentGrid = <T extends AttachmentReference>({
   const { t } = useTranslation()
   const [openIndex, setOpenIndex] = useState<number | null>(null)
 
-  const openViewer = (index: number): void => {
-    Keyboard.dismiss()
-    setOpenIndex(index)
-  }
-
   return (
     <View style={styles.grid}>
       {attachments.map((attachment, index) => (
@@ -37,7 +32,7 @@ const AttachmentGrid = <T extends AttachmentReference>({
           label={
             attachment.fileName ?? `${t(`files.kinds.${attachment.kind ?? 'photo'}`)} ${index + 1}`
           }
-          onPress={() => openViewer(index)}
+          onPress={() => setOpenIndex(index)}
           onRemove={onRemove && (() => onRemove(attachment))}
         />
       ))}

@@ -1,7 +1,7 @@
 import { openSettings } from 'expo-linking'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Keyboard, Pressable, View } from 'react-native'
+import { Pressable, View } from 'react-native'
 
 import AppText from '@/components/AppText'
 import AttachmentGrid from '@/components/attachments/AttachmentGrid'
@@ -57,11 +57,6 @@ const AttachmentPicker = <T extends AttachmentReference>({
     }
   })
 
-  const openSheet = (): void => {
-    Keyboard.dismiss()
-    setIsSheetOpen(true)
-  }
-
   return (
     <View style={styles.container}>
       <View style={styles.heading}>
@@ -77,7 +72,7 @@ const AttachmentPicker = <T extends AttachmentReference>({
           <Pressable
             role="button"
             aria-label={t(`files.add.${kind}`)}
-            onPress={openSheet}
+            onPress={() => setIsSheetOpen(true)}
             style={({ pressed }) => [styles.addTile, pressed && styles.pressed]}
           >
             <Icon

@@ -1,13 +1,13 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { Modal, Portal } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import AppText from '@/components/AppText'
 import ZoomableImage from '@/components/attachments/ZoomableImage'
 import FilePlaceholder from '@/components/FilePlaceholder'
 import IconButton from '@/components/IconButton'
+import Overlay from '@/components/Overlay'
 import PdfPreview from '@/components/PdfPreview'
 import { objectColors } from '@/config/theme'
 import { useAttachmentFile } from '@/hooks/useAttachmentFile'
@@ -58,68 +58,67 @@ const AttachmentViewer = ({ attachments, initialIndex, onDismiss }: AttachmentVi
     setIndex((index + step + attachments.length) % attachments.length)
 
   return (
-    <Portal>
-      <Modal
-        visible
-        onDismiss={onDismiss}
-        overlayAccessibilityLabel={t('common.back')}
-        style={styles.wrapper}
-        contentContainerStyle={styles.fill}
+    <Overlay
+      title={title}
+      onDismiss={onDismiss}
+      overlayAccessibilityLabel={t('common.back')}
+      style={styles.wrapper}
+      contentContainerStyle={styles.surface}
+    >
+      <View
+        role="dialog"
+        aria-label={title}
+        style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
       >
-        <View
-          role="dialog"
-          aria-label={title}
-          style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
-        >
-          <View style={styles.bar}>
-            <IconButton
-              icon="close"
-              label={t('common.close')}
-              color={objectColors.paper}
-              onPress={onDismiss}
-            />
-            <AppText
-              role="heading"
-              variant="subtitle"
-              numberOfLines={1}
-              style={[styles.fill, styles.text]}
-            >
-              {title}
-            </AppText>
-          </View>
-          <AttachmentContent
-            key={attachment.id}
-            attachment={attachment}
-            label={title}
-            onSwipe={moveBy}
+        <View style={styles.bar}>
+          <IconButton
+            icon="close"
+            label={t('common.close')}
+            color={objectColors.paper}
+            onPress={onDismiss}
           />
-          {attachments.length > 1 && (
-            <View style={[styles.bar, styles.pager]}>
-              <IconButton
-                icon="chevron-left"
-                label={t('files.previous')}
-                color={objectColors.paper}
-                onPress={() => moveBy(-1)}
-              />
-              <AppText variant="bodyStrong" aria-live="polite" style={styles.text}>
-                {t('files.count', { current: index + 1, total: attachments.length })}
-              </AppText>
-              <IconButton
-                icon="chevron-right"
-                label={t('files.next')}
-                color={objectColors.paper}
-                onPress={() => moveBy(1)}
-              />
-            </View>
-          )}
+          <AppText
+            role="heading"
+            variant="subtitle"
+            numberOfLines={1}
+            style={[styles.fill, styles.text]}
+          >
+            {title}
+          </AppText>
         </View>
-      </Modal>
-    </Portal>
+        <AttachmentContent
+          key={attachment.id}
+          attachment={attachment}
+          label={title}
+          onSwipe={moveBy}
+        />
+        {attachments.length > 1 && (
+          <View style={[styles.bar, styles.pager]}>
+            <IconButton
+              icon="chevron-left"
+              label={t('files.previous')}
+              color={objectColors.paper}
+              onPress={() => moveBy(-1)}
+            />
+            <AppText variant="bodyStrong" aria-live="polite" style={styles.text}>
+              {t('files.count', { current: index + 1, total: attachments.length })}
+            </AppText>
+            <IconButton
+              icon="chevron-right"
+              label={t('files.next')}
+              color={objectColors.paper}
+              onPress={() => moveBy(1)}
+            />
+          </View>
+        )}
+      </View>
+    </Overlay>
   )
 }
 
 const useStyles = createThemedStyles((colors) => ({
   wrapper: { marginTop: 0, marginBottom: 0 },
+  surface: { height: '100%' },
   fill: { flex: 1 },
   viewer: { flex: 1, backgroundColor: objectColors.black },
   page: { flex: 1, backgroundColor: colors.background },

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
-import { Modal, Portal } from 'react-native-paper'
 
 import AppText from '@/components/AppText'
+import Overlay from '@/components/Overlay'
 import ProgressBar from '@/components/ProgressBar'
 import { createThemedStyles } from '@/hooks/useTheme'
 
@@ -15,17 +15,15 @@ const ImportProgress = ({ progress }: ImportProgressProps) => {
   const styles = useStyles()
 
   return (
-    <Portal>
-      <Modal
-        visible
-        dismissable={false}
-        overlayAccessibilityLabel={t('files.preparing')}
-        contentContainerStyle={styles.surface}
-      >
-        <AppText variant="bodyStrong">{t('files.preparing')}</AppText>
-        <ProgressBar progress={progress} label={t('files.preparing')} />
-      </Modal>
-    </Portal>
+    <Overlay
+      title={t('files.preparing')}
+      dismissable={false}
+      overlayAccessibilityLabel={t('files.preparing')}
+      contentContainerStyle={styles.surface}
+    >
+      <AppText variant="bodyStrong">{t('files.preparing')}</AppText>
+      <ProgressBar progress={progress} label={t('files.preparing')} />
+    </Overlay>
   )
 }
 

@@ -2,7 +2,6 @@ import { useState } from 'react'
 import { Controller } from 'react-hook-form'
 import type { Control } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { Keyboard } from 'react-native'
 
 import AppText from '@/components/AppText'
 import Button from '@/components/Button'
@@ -100,10 +99,7 @@ const VehicleFields = ({ control }: VehicleFieldsProps) => {
           variant="text"
           icon="card-text-outline"
           label={t('garage.certificate.title')}
-          onPress={() => {
-            Keyboard.dismiss()
-            setIsCertificateOpen(true)
-          }}
+          onPress={() => setIsCertificateOpen(true)}
         />
       </Card>
 

@@ -1,7 +1,7 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native'
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Keyboard, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import type { ViewInstance } from 'react-native'
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller'
 import { useReducedMotion } from 'react-native-reanimated'
@@ -93,16 +93,12 @@ const ContractEditor = ({ params, catalogue }: ContractEditorProps) => {
   useFocusEffect(useCallback(() => () => reportFocusedField(contractId, null), [contractId]))
 
   const closeSheet = useCallback(() => setSheet(null), [])
-  const openSheet = (name: 'invite' | 'actions'): void => {
-    Keyboard.dismiss()
-    setSheet(name)
-  }
 
   const contractAction = useAction(async (action: ConfirmedAction) => {
     closeSheet()
     const isPerformed = await confirmContractAction(contractId, action)
     if (isPerformed && action === 'switchToLive') {
-      openSheet('invite')
+      setSheet('invite')
     } else if (isPerformed && action === 'delete') {
       navigation.goBack()
     }
@@ -111,17 +107,17 @@ const ContractEditor = ({ params, catalogue }: ContractEditorProps) => {
   const headerActions: IconButtonProps[] = []
   if (allowedActions.includes('removeGuest')) {
     const label = t('contract.invite.guestTitle')
-    headerActions.push({ icon: 'account-check', label, onPress: () => openSheet('invite') })
+    headerActions.push({ icon: 'account-check', label, onPress: () => setSheet('invite') })
   } else if (allowedActions.includes('invite')) {
     const label = t('contract.invite.title')
-    headerActions.push({ icon: 'account-plus', label, onPress: () => openSheet('invite') })
+    headerActions.push({ icon: 'account-plus', label, onPress: () => setSheet('invite') })
   }
   if (listMenuActions(allowedActions).length > 0) {
     headerActions.push({
       icon: 'dots-vertical',
       label: t('contract.actions.title'),
       isLoading: contractAction.isPending,
-      onPress: () => openSheet('actions'),
+      onPress: () => setSheet('actions'),
     })
   }
 
@@ -132,7 +128,7 @@ const ContractEditor = ({ params, catalogue }: ContractEditorProps) => {
         actions={headerActions}
         scrollRef={scrollRef}
         banner={<LiveBanners />}
-        toolbar={<PresenceBar onInvite={() => openSheet('invite')} />}
+        toolbar={<PresenceBar onInvite={() => setSheet('invite')} />}
         footer={<EditorFooter onDelete={() => contractAction.run('delete')} />}
       >
         <View ref={contentRef} collapsable={false} style={styles.content}>
