@@ -3,6 +3,8 @@ import { screen, userEvent } from '@testing-library/react-native'
 import { createErrorReply, mockApi } from '@/__tests__/support/mockApi'
 import { renderApp } from '@/__tests__/support/renderApp'
 import { createUser, signIn } from '@/__tests__/support/session'
+import { getDevice } from '@/device/registry'
+import { restoreSession, useSession } from '@/stores/session'
 
 const submitEmail = async (email) => {
   await userEvent.paste(screen.getByLabelText('Email address'), email)
@@ -45,6 +47,15 @@ test('a stored session opens without a connection', async () => {
   await renderApp()
 
   expect(screen.getByRole('heading', { name: 'Garage' })).toBeOnTheScreen()
+})
+
+test('a token that the keystore cannot read counts as signed out', async () => {
+  await signIn()
+  jest.spyOn(getDevice().secureStorage, 'getItem').mockRejectedValue(new Error('Decryption failed'))
+
+  await restoreSession()
+
+  expect(useSession.getState().status).toBe('signedOut')
 })
 
 test('a 401 returns to sign-in', async () => {

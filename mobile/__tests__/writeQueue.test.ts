@@ -1,8 +1,10 @@
 import { waitFor } from '@testing-library/react-native'
 
+import { createErrorReply, mockApi } from '@/__tests__/support/mockApi'
 import { signIn } from '@/__tests__/support/session'
+import { configureApi } from '@/services/apiClient'
 import { ApiError, createNetworkError } from '@/services/ApiError'
-import { endSession } from '@/stores/session'
+import { endSession, signOut, useSession } from '@/stores/session'
 import { defineWriteType, flushQueue, useQueuedWrites } from '@/stores/writeQueue'
 
 const send = jest.fn()
@@ -107,6 +109,20 @@ describe('with a pending write', () => {
     await endSession('expiry')
 
     await signIn({ id: 'user-2' })
+
+    expect(listQueuedPayloads()).toEqual([])
+  })
+
+  test('sign-out deletes it also if the server answers the revocation with a 401', async () => {
+    mockApi({ 'DELETE /auth/session': createErrorReply(401, 'Please sign in again.') })
+    configureApi({
+      apiUrl: 'http://api.test',
+      getToken: () => useSession.getState().token,
+      onUnauthorized: () => void endSession('expiry'),
+    })
+    await signOut()
+
+    await signIn()
 
     expect(listQueuedPayloads()).toEqual([])
   })

@@ -42,10 +42,16 @@ const activateSession = async (token: string, user: User): Promise<void> => {
   flushQueue()
 }
 
+/** Android's keystore can lose its key, after which a read rejects. The user then signs in again. */
+const readToken = (): Promise<string | null> =>
+  getDevice()
+    .secureStorage.getItem(TOKEN_KEY)
+    .catch(() => null)
+
 export const restoreSession = async (): Promise<void> => {
   // The iOS keychain outlives a reinstall, so a token counts only together with its stored user.
   const userJson = await AsyncStorage.getItem(USER_KEY)
-  const token = userJson && (await getDevice().secureStorage.getItem(TOKEN_KEY))
+  const token = userJson && (await readToken())
   if (userJson && token) {
     await activateSession(token, JSON.parse(userJson) as User)
   } else {
@@ -78,25 +84,34 @@ export const refreshUser = async (): Promise<void> => {
   await storeUser(locale && locale !== previousLocale ? { ...user, locale } : user)
 }
 
-/** Clears the user's data from the phone. An expiry keeps the pending writes. */
-export const endSession = async (reason: SessionEndReason): Promise<void> => {
-  const { user } = useSession.getState()
-  if (!user) {
-    return
-  }
+const clearSession = async (userId: string, reason: SessionEndReason): Promise<void> => {
   useSession.setState({ ...SIGNED_OUT, hasExpired: reason === 'expiry' })
   await Promise.all([
     // The listeners start first, so that they can still read the user's stores.
-    ...sessionEndListeners.map((listener) => listener(reason, user.id)),
-    clearUserStores(user.id, reason === 'expiry'),
+    ...sessionEndListeners.map((listener) => listener(reason, userId)),
+    clearUserStores(userId, reason === 'expiry'),
     AsyncStorage.multiRemove([USER_KEY, GUEST_KEY]),
     getDevice().secureStorage.removeItem(TOKEN_KEY),
   ])
   flushQueue()
 }
 
-export const signOut = async (): Promise<void> => {
-  // Sign-out works offline too; the token is then deleted from the phone but not revoked.
-  await revokeSession().catch(() => {})
-  await endSession('signOut')
+/** Clears the user's data from the phone. An expiry keeps the pending writes. */
+export const endSession = async (reason: SessionEndReason): Promise<void> => {
+  const { user } = useSession.getState()
+  if (user) {
+    await clearSession(user.id, reason)
+  }
 }
+
+/** Signs out once `revokeToken` resolves, also if a 401 has ended the session as an expiry since. */
+export const signOutAfter = async (revokeToken: () => Promise<void>): Promise<void> => {
+  const { user } = useSession.getState()
+  await revokeToken()
+  if (user) {
+    await clearSession(user.id, 'signOut')
+  }
+}
+
+/** Works offline too; the token is then deleted from the phone but not revoked. */
+export const signOut = (): Promise<void> => signOutAfter(() => revokeSession().catch(() => {}))

@@ -13,7 +13,7 @@ import { openSubscriptionManagement } from '@/screens/billing/openSubscriptionMa
 import { deleteAccount } from '@/services/accountService'
 import { useBillingStatus } from '@/stores/billing'
 import { requestConfirmation } from '@/stores/dialog'
-import { endSession, useIsPremium, useSession } from '@/stores/session'
+import { signOutAfter, useIsPremium, useSession } from '@/stores/session'
 import { showToast } from '@/utils/toast'
 
 const LOST_ITEMS = [
@@ -36,8 +36,7 @@ const DeleteAccountScreen = ({ navigation }: ScreenProps<'DeleteAccount'>) => {
 
   const management = useAction(() => openSubscriptionManagement(billingStatus?.store))
   const deletion = useAction(async () => {
-    await deleteAccount()
-    await endSession('signOut')
+    await signOutAfter(deleteAccount)
     showToast(t('settings.deletion.done'))
   })
 
