@@ -91,6 +91,15 @@ test('a later launch schedules the reminders beyond the limit', async () => {
   expect(listIds(listScheduled())).toEqual(listIds(records.slice(6)))
 })
 
+test('a reminder that the system delivers late is not cancelled', async () => {
+  await launchWith([createAppointment({ dueDate: '2027-01-11', remindDaysBefore: 0 })])
+  jest.setSystemTime(new Date('2027-01-11T09:20:00+01:00'))
+
+  await reconcileReminders()
+
+  expect(listIds(listScheduled())).toEqual([APPOINTMENT_ID])
+})
+
 test('a notification that was scheduled in another time zone moves to the local 09:00', async () => {
   await launchWith([createAppointment()])
   listScheduled()[0].triggerTime = '2027-03-26T16:00:00.000Z'

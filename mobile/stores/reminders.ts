@@ -1,3 +1,4 @@
+import { subHours } from 'date-fns'
 import { create } from 'zustand'
 import { shallow } from 'zustand/shallow'
 
@@ -10,6 +11,8 @@ import { vehicles } from '@/stores/vehicles'
 import { joinVehicles } from '@/utils/appointments'
 import { planNotifications } from '@/utils/reminders'
 
+const MAX_DELIVERY_DELAY_HOURS = 2
+
 /** Null until the first reconciliation has read it. */
 export const useNotificationPermission = create<NotificationPermission | null>(() => null)
 
@@ -21,14 +24,19 @@ const applyPlan = async (shouldRescheduleAll: boolean): Promise<void> => {
   useNotificationPermission.setState(permission, true)
 
   const scheduled = await notifications.listScheduled()
-  const planned = planNotifications(
-    joinVehicles(appointments.getRecords(), vehicles.getRecords()),
-    new Date(),
-  )
+  const records = joinVehicles(appointments.getRecords(), vehicles.getRecords())
+  const now = new Date()
+  const planned = planNotifications(records, now)
+  // Android delivers an inexact alarm late. Cancelling it in that interval would lose the reminder.
+  const plannedEarlier = planNotifications(records, subHours(now, MAX_DELIVERY_DELAY_HOURS))
   // Cancelling first keeps the total within the system's limit.
-  for (const { id } of scheduled) {
-    if (!planned.some((notification) => notification.id === id)) {
-      await notifications.cancelNotification(id)
+  for (const notification of scheduled) {
+    const isPlanned = planned.some(({ id }) => id === notification.id)
+    const isDelayed =
+      new Date(notification.triggerTime) <= now &&
+      plannedEarlier.some((other) => shallow(other, notification))
+    if (!isPlanned && !isDelayed) {
+      await notifications.cancelNotification(notification.id)
     }
   }
   if (permission !== 'granted') {
