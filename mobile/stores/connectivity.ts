@@ -4,6 +4,11 @@ import { create } from 'zustand'
 
 export const useIsOnline = create<boolean>(() => true)
 
+const subscribeToForeground = (listener: () => void): (() => void) => {
+  const subscription = AppState.addEventListener('change', (s) => s === 'active' && listener())
+  return () => subscription.remove()
+}
+
 /** Returns the function that stops monitoring. */
 export const monitorConnectivity = (apiUrl: string): (() => void) => {
   // By default NetInfo probes a Google address.
@@ -13,20 +18,26 @@ export const monitorConnectivity = (apiUrl: string): (() => void) => {
     reachabilityTest: async (response) => response.status === 200,
     useNativeReachability: false,
   })
-  return NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
+  const unsubscribeNetInfo = NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
     // Reachability is null during a probe, which says nothing yet.
     if (isConnected === false || isInternetReachable !== null) {
       useIsOnline.setState(isConnected !== false && isInternetReachable !== false, true)
     }
   })
+  // A suspended iOS app misses network changes, and a probe that was cut off reports a failure.
+  const unsubscribeForeground = subscribeToForeground(() => void NetInfo.refresh())
+  return () => {
+    unsubscribeNetInfo()
+    unsubscribeForeground()
+  }
 }
 
 /** Calls `listener` when the app regains its connection or the foreground. */
 export const subscribeToResume = (listener: () => void): (() => void) => {
   const unsubscribeOnline = useIsOnline.subscribe((isOnline) => isOnline && listener())
-  const subscription = AppState.addEventListener('change', (s) => s === 'active' && listener())
+  const unsubscribeForeground = subscribeToForeground(listener)
   return () => {
     unsubscribeOnline()
-    subscription.remove()
+    unsubscribeForeground()
   }
 }
