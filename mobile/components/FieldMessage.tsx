@@ -1,3 +1,6 @@
+import { useEffect } from 'react'
+import { AccessibilityInfo, Platform } from 'react-native'
+
 import AppText from '@/components/AppText'
 
 interface FieldMessageProps {
@@ -7,6 +10,13 @@ interface FieldMessageProps {
 
 /** The line under a field: its error, or else its hint. */
 const FieldMessage = ({ error, hint }: FieldMessageProps) => {
+  useEffect(() => {
+    // iOS has no live regions.
+    if (error && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibilityWithOptions(error, { queue: true })
+    }
+  }, [error])
+
   if (error) {
     return (
       <AppText role="alert" aria-live="polite" variant="caption" tone="defect">

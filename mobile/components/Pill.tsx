@@ -18,7 +18,7 @@ const Pill = ({ label, tone = 'neutral', icon }: PillProps) => {
   return (
     <View style={[styles.pill, { backgroundColor: colors.tones[tone].fill }]}>
       {icon && <Icon name={icon} tone={tone} size={14} />}
-      <AppText variant="pill" tone={tone} maxFontSizeMultiplier={1.4}>
+      <AppText variant="pill" tone={tone} maxFontSizeMultiplier={1.4} style={styles.label}>
         {label}
       </AppText>
     </View>
@@ -34,6 +34,7 @@ const styles = StyleSheet.create({
     paddingVertical: 4,
     borderRadius: 999,
   },
+  label: { flexShrink: 1 },
 })
 
 export default Pill

@@ -1,6 +1,6 @@
 import { useState } from 'react'
 import type { ReactNode, Ref } from 'react'
-import { View } from 'react-native'
+import { ScrollView, useWindowDimensions, View } from 'react-native'
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller'
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -15,6 +15,8 @@ import { createThemedStyles } from '@/hooks/useTheme'
 
 // Keeps a field's hint or error visible above the footer.
 const FIELD_MESSAGE_CLEARANCE = 48
+// With large text, a footer scrolls instead of pushing its buttons off the screen.
+const MAX_FOOTER_HEIGHT_RATIO = 0.6
 
 interface ScreenProps extends ScreenHeaderProps {
   children: ReactNode
@@ -42,6 +44,7 @@ const Screen = ({
 }: ScreenProps) => {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
+  const maxFooterHeight = useWindowDimensions().height * MAX_FOOTER_HEIGHT_RATIO
   const [footerHeight, setFooterHeight] = useState(0)
   // The tab bar covers the bottom inset of a tab.
   const bottomInset = headerProps.isTab ? 0 : insets.bottom
@@ -73,12 +76,15 @@ const Screen = ({
       {footer && (
         <KeyboardStickyView offset={{ opened: bottomInset }}>
           <View style={[styles.footer, { paddingBottom: bottomInset }]}>
-            <View
-              style={styles.barContent}
+            <ScrollView
+              alwaysBounceVertical={false}
+              keyboardShouldPersistTaps="handled"
+              style={[styles.footerScroll, { maxHeight: maxFooterHeight }]}
+              contentContainerStyle={styles.barContent}
               onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
             >
               {footer}
-            </View>
+            </ScrollView>
           </View>
         </KeyboardStickyView>
       )}
@@ -92,6 +98,7 @@ const useStyles = createThemedStyles((colors) => ({
   scrollContent: { flexGrow: 1, gap: 12, padding: layout.screenPadding },
   toolbar: { backgroundColor: colors.surface, borderBottomWidth: 1, borderColor: colors.border },
   footer: { backgroundColor: colors.surface, borderTopWidth: 1, borderColor: colors.border },
+  footerScroll: { flexGrow: 0 },
   barContent: {
     ...contentColumn,
     gap: 8,

@@ -4,6 +4,7 @@ import { TextInput, View } from 'react-native'
 import Icon from '@/components/Icon'
 import IconButton from '@/components/IconButton'
 import { layout, typography } from '@/config/theme'
+import { useSelectionColors } from '@/hooks/useSelectionColors'
 import { createThemedStyles, useColors } from '@/hooks/useTheme'
 
 interface SearchFieldProps {
@@ -16,6 +17,7 @@ const SearchField = ({ label, value, onChangeText }: SearchFieldProps) => {
   const { t } = useTranslation()
   const styles = useStyles()
   const colors = useColors()
+  const selectionColors = useSelectionColors()
 
   return (
     <View style={styles.field}>
@@ -25,7 +27,7 @@ const SearchField = ({ label, value, onChangeText }: SearchFieldProps) => {
         aria-label={label}
         placeholder={label}
         placeholderTextColor={colors.textSecondary}
-        selectionColor={colors.accent}
+        {...selectionColors}
         autoCorrect={false}
         returnKeyType="search"
         maxFontSizeMultiplier={2}

@@ -7,6 +7,7 @@ import { KeyboardController } from 'react-native-keyboard-controller'
 import FieldFrame from '@/components/FieldFrame'
 import type { FieldFrameProps } from '@/components/FieldFrame'
 import { layout, typography } from '@/config/theme'
+import { useSelectionColors } from '@/hooks/useSelectionColors'
 import { createThemedStyles, useColors } from '@/hooks/useTheme'
 
 export interface TextFieldProps extends FieldFrameProps, TextInputProps {
@@ -28,6 +29,7 @@ const TextField = ({
 }: TextFieldProps) => {
   const styles = useStyles()
   const colors = useColors()
+  const selectionColors = useSelectionColors()
   const [isFocused, setIsFocused] = useState(false)
   const nextKeyProps: TextInputProps = {
     submitBehavior: 'submit',
@@ -50,7 +52,7 @@ const TextField = ({
         autoCorrect={inputProps.multiline ?? false}
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.textSecondary}
-        selectionColor={colors.accent}
+        {...selectionColors}
         onFocus={(event) => {
           setIsFocused(true)
           onFocus?.(event)

@@ -65,6 +65,7 @@ const AndroidDatePicker = ({
         value: date,
         onValueChange: (_event, dateTime) => onConfirm(dateTime),
         onDismiss,
+        onError: onDismiss,
       })
     DateTimePickerAndroid.open({
       mode: 'date',
@@ -73,6 +74,7 @@ const AndroidDatePicker = ({
       maximumDate,
       onValueChange: (_event, date) => (mode === 'date' ? onConfirm(date) : openTimeDialog(date)),
       onDismiss,
+      onError: onDismiss,
     })
   })
   useEffect(() => openDialogs(), [])
