@@ -15,7 +15,15 @@ export const monitorConnectivity = (apiUrl: string): (() => void) => {
   NetInfo.configure({
     reachabilityUrl: `${apiUrl}/health`,
     reachabilityMethod: 'GET',
-    reachabilityTest: async (response) => response.status === 200,
+    reachabilityTest: async (response) => {
+      const isReachable = response.status === 200
+      // On Android, NetInfo's events carry the system's verdict, which only tells whether Google
+      // answers, and it emits a probe's result only when that differs from the previous probe's.
+      if (isReachable) {
+        useIsOnline.setState(true, true)
+      }
+      return isReachable
+    },
     useNativeReachability: false,
   })
   const unsubscribeNetInfo = NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
