@@ -232,6 +232,6 @@ describe('receiving a history', () => {
   test("says that the buyer's own code needs a connection", async () => {
     await openApp('RequestHistory', undefined)
 
-    expect(await screen.findByText(/You need a connection/)).toBeOnTheScreen()
+    expect(await screen.findByText(/This needs a connection/)).toBeOnTheScreen()
   })
 })
