@@ -23,12 +23,15 @@ from handschlag.schemas.vehicle_fields import (
 BERLIN = ZoneInfo("Europe/Berlin")
 MAX_AMOUNT_CENTS = 100_000_000 * 100 - 1
 
-# A separator before exactly three digits groups thousands.
-WHOLE_NUMBER = r"(?P<whole>[0-9]+|[1-9][0-9]{0,2}(?:[.,'’\s][0-9]{3})+)"
+# A separator before exactly three digits groups thousands. All groups use the same separator and
+# the cents use another, so that the typing error "12.500,000" is not read as 12.5 million.
+WHOLE_NUMBER = (
+    r"(?P<whole>[0-9]+|[1-9][0-9]{0,2}(?P<separator>[.,'’\s])[0-9]{3}(?:(?P=separator)[0-9]{3})*)"
+)
+CENTS = r"(?!(?P=separator))[.,](?:(?P<cents>[0-9]{1,2})|[-–—]{1,2})"
 CURRENCY = r"(?:€|euro?s?)"
 AMOUNT_PATTERN = re.compile(
-    rf"{CURRENCY}?\s*{WHOLE_NUMBER}(?:[.,](?:(?P<cents>[0-9]{{1,2}})|[-–—]{{1,2}}))?\s*{CURRENCY}?",
-    re.IGNORECASE,
+    rf"{CURRENCY}?\s*{WHOLE_NUMBER}(?:{CENTS})?\s*{CURRENCY}?", re.IGNORECASE
 )
 MILEAGE_PATTERN = re.compile(rf"{WHOLE_NUMBER}\s*(?:km)?", re.IGNORECASE)
 INTEGER_PATTERN = re.compile(r"(?P<whole>[0-9]+)\s*(?P<unit>\D*)")
