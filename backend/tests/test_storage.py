@@ -51,6 +51,15 @@ async def test_attachment_of_one_entry_cannot_be_claimed_by_another(owner):
     assert response.json()["errorCode"] == "attachmentUnavailable"
 
 
+async def test_deleting_a_vehicle_removes_its_files_from_disk(settings, owner):
+    vehicle_id = await create_vehicle(owner)
+    await create_entry_with_files(owner, vehicle_id)
+
+    await owner.client.delete(f"/vehicles/{vehicle_id}")
+
+    assert list_stored_files(settings) == []
+
+
 @pytest.mark.parametrize(("day_count", "expected_file_count"), [(89, 1), (91, 0)])
 async def test_unclaimed_upload_is_kept_for_90_days(
     context, settings, owner, day_count, expected_file_count

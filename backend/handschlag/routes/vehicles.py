@@ -3,7 +3,7 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from handschlag.models.vehicle import Vehicle
-from handschlag.routes.dependencies import AUTHENTICATED, CurrentUser, Pagination, Session
+from handschlag.routes.dependencies import AUTHENTICATED, Context, CurrentUser, Pagination, Session
 from handschlag.schemas.base import Page
 from handschlag.schemas.vehicle import VehicleCreateRequest, VehicleResponse, VehicleUpdateRequest
 from handschlag.services import vehicles
@@ -42,5 +42,7 @@ async def update_vehicle(
 
 
 @router.delete("/{vehicle_id}", status_code=204)
-async def delete_vehicle(vehicle_id: UUID, session: Session, user: CurrentUser) -> None:
-    await vehicles.delete_vehicle(session, user, vehicle_id)
+async def delete_vehicle(
+    vehicle_id: UUID, context: Context, session: Session, user: CurrentUser
+) -> None:
+    await vehicles.delete_vehicle(context, session, user, vehicle_id)

@@ -3,10 +3,12 @@ from uuid import UUID
 from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from handschlag.context import AppContext
 from handschlag.models.user import User
 from handschlag.models.vehicle import Vehicle
 from handschlag.schemas.vehicle import VehicleCreateRequest, VehicleUpdateRequest
 from handschlag.services.records import get_owned_record, insert_record_once, update_record
+from handschlag.services.storage import schedule_file_cleanup
 
 
 def select_vehicles(user: User) -> Select[Vehicle]:
@@ -31,6 +33,9 @@ async def update_vehicle(
     return vehicle
 
 
-async def delete_vehicle(session: AsyncSession, user: User, vehicle_id: UUID) -> None:
-    """Foreign keys cascade to the vehicle's appointments and service entries."""
+async def delete_vehicle(
+    context: AppContext, session: AsyncSession, user: User, vehicle_id: UUID
+) -> None:
+    """Foreign keys cascade to the vehicle's appointments, service entries and attachments."""
     await session.delete(await get_vehicle(session, user, vehicle_id))
+    schedule_file_cleanup(context, session, user.id)
