@@ -1,12 +1,14 @@
 from datetime import datetime
+from typing import Literal
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Text, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from handschlag.integrations.stores.base import StoreName
 from handschlag.models.base import Record
 from handschlag.models.user import User
+
+StoreName = Literal["appStore", "playStore"]
 
 
 class Subscription(Record):

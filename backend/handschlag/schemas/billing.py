@@ -3,7 +3,7 @@ from typing import Annotated
 
 from pydantic import StringConstraints
 
-from handschlag.integrations.stores.base import StoreName
+from handschlag.models.subscription import StoreName
 from handschlag.schemas.base import Schema
 
 # Apple's signed transaction includes three certificates and has about 6,000 characters.

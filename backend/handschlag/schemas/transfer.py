@@ -4,12 +4,12 @@ from uuid import UUID
 
 from pydantic import AfterValidator, model_validator
 
+from handschlag.codes import normalize_code
 from handschlag.errors import InvalidValueError
 from handschlag.lang.transfers import SINGLE_RECIPIENT_REQUIRED
 from handschlag.models.transfer import TransferStatus
 from handschlag.models.vehicle import VehicleColor
 from handschlag.schemas.base import Schema, SingleLineText
-from handschlag.services.codes import normalize_code
 
 TransferCode = Annotated[SingleLineText, AfterValidator(normalize_code)]
 

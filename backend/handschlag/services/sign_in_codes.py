@@ -8,6 +8,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from handschlag.clock import get_current_time
+from handschlag.codes import normalize_code
 from handschlag.context import AppContext
 from handschlag.database import open_transaction
 from handschlag.errors import InvalidInputError
@@ -15,7 +16,6 @@ from handschlag.integrations.mail import Mail
 from handschlag.lang.auth import CODE_EXPIRED, CODE_INCORRECT, CODE_MAIL_BODY, CODE_MAIL_SUBJECT
 from handschlag.lang.message import Locale
 from handschlag.models.auth import SignInCode
-from handschlag.services.codes import normalize_code
 
 CODE_LIFETIME_MINUTES = 10
 MAX_ATTEMPT_COUNT = 5

@@ -9,9 +9,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from handschlag.clock import get_current_time
 from handschlag.database import run_after_commit
 from handschlag.errors import ConflictError, InvalidInputError
-from handschlag.integrations.stores.base import ReceiptVerifier, StoreName, StoreSubscription
+from handschlag.integrations.stores.base import ReceiptVerifier, StoreSubscription
 from handschlag.lang.billing import RECEIPT_EXPIRED, RECEIPT_IN_USE
-from handschlag.models.subscription import Subscription
+from handschlag.models.subscription import StoreName, Subscription
 from handschlag.models.user import User
 from handschlag.schemas.billing import BillingStatus, ReceiptRequest
 

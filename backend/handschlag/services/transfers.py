@@ -8,6 +8,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from handschlag.clock import get_current_time
+from handschlag.codes import generate_code
 from handschlag.context import AppContext
 from handschlag.errors import ConflictError, ForbiddenError, NotFoundError
 from handschlag.lang import transfers as messages
@@ -21,7 +22,6 @@ from handschlag.schemas.transfer import (
     TransferPreview,
     TransferResponse,
 )
-from handschlag.services.codes import generate_code
 from handschlag.services.contracts.access import lock_contract
 from handschlag.services.contracts.state import get_counterparty_id, get_own_role
 from handschlag.services.history_snapshots import (

@@ -3,13 +3,12 @@
 from collections.abc import Mapping
 from dataclasses import dataclass
 from datetime import datetime
-from typing import Literal, Protocol
+from typing import Protocol
 from uuid import UUID
 
 from handschlag.errors import InvalidInputError
 from handschlag.lang.billing import STORE_NOT_CONFIGURED
-
-StoreName = Literal["appStore", "playStore"]
+from handschlag.models.subscription import StoreName
 
 
 @dataclass(frozen=True)

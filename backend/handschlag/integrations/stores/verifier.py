@@ -5,8 +5,9 @@ from appstoreserverlibrary.api_client import AsyncAppStoreServerAPIClient
 from appstoreserverlibrary.models.Environment import Environment
 
 from handschlag.integrations.stores.app_store import ENVIRONMENTS, AppStore
-from handschlag.integrations.stores.base import ReceiptVerifier, Store, StoreName
+from handschlag.integrations.stores.base import ReceiptVerifier, Store
 from handschlag.integrations.stores.play_store import PlayStore, ServiceAccount
+from handschlag.models.subscription import StoreName
 from handschlag.settings import Settings
 
 # At the INFO level httpx logs each URL, and Google's URLs hold the purchase token.

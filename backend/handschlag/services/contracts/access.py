@@ -9,7 +9,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from handschlag.errors import NotFoundError
 from handschlag.lang.contracts import CONTRACT_NOT_FOUND
 from handschlag.models.contract import Contract, SignedVersion
-from handschlag.services.contracts.state import get_counterparty_id
 
 
 def match_party(user_id: UUID | BindParameter[UUID]) -> ColumnElement[bool]:
@@ -41,13 +40,6 @@ async def get_contract(session: AsyncSession, contract_id: UUID, user_id: UUID) 
 async def lock_contract(session: AsyncSession, contract_id: UUID, user_id: UUID) -> Contract:
     """Return the contract with its row locked. Every change starts here."""
     return await fetch_contract(session, LOCK_CONTRACT, contract_id, user_id)
-
-
-async def get_other_party_id(
-    session: AsyncSession, contract_id: UUID, user_id: UUID
-) -> UUID | None:
-    """Raise NotFoundError unless `user_id` is a party. Return None if no other account is."""
-    return get_counterparty_id(await get_contract(session, contract_id, user_id), user_id)
 
 
 async def is_party_to_signed_version(session: AsyncSession, source_id: UUID, user_id: UUID) -> bool:

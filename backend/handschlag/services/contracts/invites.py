@@ -7,6 +7,7 @@ from sqlalchemy import exists, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from handschlag.clock import get_current_time
+from handschlag.codes import generate_code, normalize_code
 from handschlag.content.contracts.catalogue import FIELD_BY_KEY
 from handschlag.content.contracts.keys import OPPOSITE_ROLE
 from handschlag.context import AppContext
@@ -14,7 +15,6 @@ from handschlag.errors import ConflictError, NotFoundError
 from handschlag.lang import contracts as messages
 from handschlag.models.contract import Contract, ContractEvent
 from handschlag.schemas.contracts.contract import InviteResponse
-from handschlag.services.codes import generate_code, normalize_code
 from handschlag.services.contracts.changes import Change, clear_pending_signatures, publish_change
 from handschlag.services.contracts.prefill import (
     DEFAULT_VALUES,
