@@ -4,7 +4,6 @@ import socket
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import ExitStack, asynccontextmanager, contextmanager
 from dataclasses import dataclass
-from datetime import timedelta
 from uuid import UUID, uuid4
 
 import httpx
@@ -16,7 +15,6 @@ from hypothesis import settings as hypothesis_settings
 from limits.aio.storage import MemoryStorage
 from sqlalchemy import event
 
-from handschlag.clock import get_current_time
 from handschlag.database import open_transaction
 from handschlag.integrations.stores.base import ReceiptVerifier
 from handschlag.main import create_app
@@ -25,11 +23,10 @@ from handschlag.services.auth_sessions import create_auth_session
 from handschlag.services.users import get_or_create_user
 from handschlag.settings import Settings
 from tests.databases import create_temporary_database, get_alembic_config
+from tests.tiers import get_premium_expiry
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
-
-PREMIUM_OFFSET_BY_TIER = {"premium": timedelta(days=30), "lapsed": timedelta(days=-1)}
 
 
 class RecordingMailer:
@@ -123,17 +120,28 @@ def guest_client(app):
 
 @pytest.fixture
 def create_account(app, context):
-    async def create(tier="free"):
+    async def create_account_of_tier(tier="free"):
         """`tier` is "free", "premium" or "lapsed"."""
         async with open_transaction(context.engine) as session:
             user = await get_or_create_user(session, f"{uuid4().hex}@example.org", "en")
-            if tier != "free":
-                user.premium_expires_at = get_current_time() + PREMIUM_OFFSET_BY_TIER[tier]
+            user.premium_expires_at = get_premium_expiry(tier)
             token = (await create_auth_session(context, session, user)).token
         client = create_client(app, {"Authorization": f"Bearer {token}"})
         return Account(user.id, user.email, token, client)
 
-    return create
+    return create_account_of_tier
+
+
+@pytest.fixture
+async def account(create_account):
+    """A free user."""
+    return await create_account()
+
+
+@pytest.fixture
+async def owner(create_account):
+    """A premium user."""
+    return await create_account("premium")
 
 
 @pytest.fixture
@@ -141,7 +149,7 @@ def record_statements(context):
     """`with record_statements() as statements:` collects the SQL that the block executes."""
 
     @contextmanager
-    def record():
+    def collect_statements():
         statements = []
 
         def append_statement(_connection, _cursor, statement, *_arguments):
@@ -151,7 +159,7 @@ def record_statements(context):
         yield statements
         event.remove(context.engine.sync_engine, "before_cursor_execute", append_statement)
 
-    return record
+    return collect_statements
 
 
 @asynccontextmanager
@@ -175,12 +183,12 @@ async def server_url(app):
 async def connect_socket(server_url):
     clients = []
 
-    async def connect(token, url=server_url, **handshake):
+    async def connect_client(token, url=server_url, **handshake):
         client = socketio.AsyncClient(reconnection=False)
         clients.append(client)
         await client.connect(url, auth={"token": token, **handshake}, transports=["websocket"])
         return client
 
-    yield connect
+    yield connect_client
     for client in clients:
         await client.disconnect()

@@ -4,13 +4,6 @@ from uuid import uuid4
 
 from tests.sample_files import PDF_BYTES, upload_attachment
 
-VIN = "WVWZZZ1KZAW123456"
-
-
-async def create_vehicle(account, **fields):
-    body = {"id": str(uuid4()), "make": "VW", "model": "Golf", "vin": VIN, "mileageKm": 50_000}
-    return (await account.client.post("/vehicles", json=body | fields)).json()["id"]
-
 
 async def post_entry(account, vehicle_id, **fields):
     body = {
@@ -33,10 +26,6 @@ async def create_entry_with_files(account, vehicle_id):
     ]
     attachment_ids = [upload.json()["id"] for upload in uploads]
     return (await post_entry(account, vehicle_id, attachmentIds=attachment_ids)).json()
-
-
-async def list_items(account, path, **params):
-    return (await account.client.get(path, params=params)).json()["items"]
 
 
 async def send_history(account, vehicle_id, **fields):

@@ -17,12 +17,16 @@ from tests.contracts.support import (
     sign_all,
 )
 from tests.sample_files import PDF_BYTES, list_stored_files, upload_attachment, upload_document
-from tests.sample_records import create_appointment, create_check, create_passkey
+from tests.sample_records import (
+    create_passkey,
+    create_vehicle,
+    list_items,
+    post_appointment,
+    post_check,
+)
 from tests.service_histories import (
     create_entry_with_files,
     create_transfer_code,
-    create_vehicle,
-    list_items,
     redeem_code,
     send_history,
 )
@@ -42,20 +46,18 @@ async def delete_account(account):
 
 @pytest.fixture
 def create_full_account(context, create_account, connect_socket):
-    async def create():
+    async def create_filled_account():
         """Return an account with a row in every table and nothing shared. Add new tables here."""
         account = await create_account("premium")
         vehicle_id = await create_vehicle(account)
-        await create_appointment(account, vehicle_id)
+        await post_appointment(account, vehicle_id)
         await create_entry_with_files(account, vehicle_id)
         await create_transfer_code(account, vehicle_id)
         await account.client.post("/transfers/requests")
 
         photo_id = (await upload_attachment(account)).json()["id"]
-        await account.client.patch(
-            f"/checks/{await create_check(account)}/items/bodyRust",
-            json={"category": "body", "attachmentIds": [photo_id]},
-        )
+        item = {"key": "bodyRust", "category": "body", "attachmentIds": [photo_id]}
+        await post_check(account, items=[item])
         await upload_attachment(account)
         await upload_document(account)
 
@@ -82,7 +84,7 @@ def create_full_account(context, create_account, connect_socket):
             )
         return account
 
-    return create
+    return create_filled_account
 
 
 @pytest.fixture

@@ -1,22 +1,22 @@
 import pytest
 
-from tests.garage_records import build_appointment_body, list_items, post_appointment, post_vehicle
+from tests.sample_records import (
+    build_appointment_body,
+    create_vehicle,
+    list_items,
+    post_appointment,
+)
 
 
 @pytest.fixture
-async def client(create_account):
-    return (await create_account()).client
+async def vehicle_id(account):
+    return await create_vehicle(account)
 
 
-@pytest.fixture
-async def vehicle_id(client):
-    return (await post_vehicle(client))["id"]
-
-
-async def test_new_appointment_is_open_and_reminds(client, vehicle_id):
+async def test_new_appointment_is_open_and_reminds(account, vehicle_id):
     body = build_appointment_body(vehicle_id)
 
-    response = await client.post("/appointments", json=body)
+    response = await account.client.post("/appointments", json=body)
 
     defaults = {
         "done": False,
@@ -40,44 +40,44 @@ async def test_new_appointment_is_open_and_reminds(client, vehicle_id):
     ],
     ids=lambda value: str(value)[:20],
 )
-async def test_invalid_value_is_refused_at_its_field(client, vehicle_id, field, value):
+async def test_invalid_value_is_refused_at_its_field(account, vehicle_id, field, value):
     body = build_appointment_body(vehicle_id, **{field: value})
 
-    response = await client.post("/appointments", json=body)
+    response = await account.client.post("/appointments", json=body)
 
     assert response.status_code == 422
     assert list(response.json()["fieldErrors"]) == [field]
 
 
-async def test_repeated_create_returns_the_first_result(client, vehicle_id):
-    appointment = await post_appointment(client, vehicle_id)
+async def test_repeated_create_returns_the_first_result(account, vehicle_id):
+    appointment = await post_appointment(account, vehicle_id)
 
-    repeated = await post_appointment(client, vehicle_id, id=appointment["id"], type="service")
+    repeated = await post_appointment(account, vehicle_id, id=appointment["id"], type="service")
 
     assert repeated == appointment
-    assert await list_items(client, "/appointments") == [appointment]
+    assert await list_items(account, "/appointments") == [appointment]
 
 
-async def test_update_changes_only_the_given_fields(client, vehicle_id):
-    appointment = await post_appointment(client, vehicle_id, isReminderEnabled=False, note="TÜV")
+async def test_update_changes_only_the_given_fields(account, vehicle_id):
+    appointment = await post_appointment(account, vehicle_id, isReminderEnabled=False, note="TÜV")
 
-    await client.patch(f"/appointments/{appointment['id']}", json={"done": True})
+    await account.client.patch(f"/appointments/{appointment['id']}", json={"done": True})
 
-    response = await client.get(f"/appointments/{appointment['id']}")
+    response = await account.client.get(f"/appointments/{appointment['id']}")
     assert response.json() == appointment | {"done": True}
 
 
-async def test_list_filters_by_vehicle(client, vehicle_id):
-    appointment = await post_appointment(client, vehicle_id)
-    await post_appointment(client, (await post_vehicle(client))["id"])
+async def test_list_filters_by_vehicle(account, vehicle_id):
+    appointment = await post_appointment(account, vehicle_id)
+    await post_appointment(account, await create_vehicle(account))
 
-    assert await list_items(client, "/appointments", vehicleId=vehicle_id) == [appointment]
+    assert await list_items(account, "/appointments", vehicleId=vehicle_id) == [appointment]
 
 
-async def test_delete_removes_only_that_appointment(client, vehicle_id):
-    deleted_appointment = await post_appointment(client, vehicle_id)
-    remaining_appointment = await post_appointment(client, vehicle_id)
+async def test_delete_removes_only_that_appointment(account, vehicle_id):
+    deleted_appointment = await post_appointment(account, vehicle_id)
+    remaining_appointment = await post_appointment(account, vehicle_id)
 
-    await client.delete(f"/appointments/{deleted_appointment['id']}")
+    await account.client.delete(f"/appointments/{deleted_appointment['id']}")
 
-    assert await list_items(client, "/appointments") == [remaining_appointment]
+    assert await list_items(account, "/appointments") == [remaining_appointment]

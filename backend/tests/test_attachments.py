@@ -14,11 +14,6 @@ from tests.sample_files import PDF_BYTES, create_image, list_stored_files, uploa
 MEGABYTE = 1024 * 1024
 
 
-@pytest.fixture
-async def account(create_account):
-    return await create_account()
-
-
 async def upload_and_download(account, content, **fields):
     attachment = (await upload_attachment(account, content, **fields)).json()
     return await account.client.get(f"/attachments/{attachment['id']}")

@@ -2,22 +2,10 @@ import asyncio
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import update
 
-from handschlag.clock import get_current_time
-from handschlag.database import open_transaction
-from handschlag.models.user import User
 from tests.sample_files import list_stored_files, upload_attachment, upload_document
-
-
-def build_check(**fields):
-    return {"id": str(uuid4()), "title": "Škoda Octavia, 2019", "date": "2027-01-10"} | fields
-
-
-async def create_check(account, **fields):
-    response = await account.client.post("/checks", json=build_check(**fields))
-    assert response.status_code == 201, response.text
-    return response.json()
+from tests.sample_records import build_check_body, list_items, post_check
+from tests.tiers import set_tier
 
 
 async def patch_item(account, check, key="bodyRust", **changes):
@@ -29,28 +17,13 @@ async def fetch_items(account, check):
     return (await account.client.get(f"/checks/{check['id']}")).json()["items"]
 
 
-async def list_checks(account):
-    return (await account.client.get("/checks")).json()["items"]
-
-
 async def upload_photos(account, photo_count):
     return [(await upload_attachment(account)).json()["id"] for _ in range(photo_count)]
 
 
-async def expire_premium(context, account):
-    async with open_transaction(context.engine) as session:
-        statement = update(User).where(User.id == account.user_id)
-        await session.execute(statement.values(premium_expires_at=get_current_time()))
-
-
-@pytest.fixture
-async def owner(create_account):
-    return await create_account("premium")
-
-
 @pytest.fixture
 async def check(owner):
-    return await create_check(owner)
+    return await post_check(owner)
 
 
 async def test_create_stores_the_setup_and_the_items(owner):
@@ -64,25 +37,25 @@ async def test_create_stores_the_setup_and_the_items(owner):
         "items": [item | {"attachmentIds": await upload_photos(owner, 2)}],
     }
 
-    await create_check(owner, **fields)
+    await post_check(owner, **fields)
 
-    [stored_check] = await list_checks(owner)
+    [stored_check] = await list_items(owner, "/checks")
     assert {name: stored_check[name] for name in fields} == fields
 
 
 async def test_repeated_create_returns_the_first_result(owner, check):
-    repeated_check = await create_check(owner, id=check["id"], title="Changed")
+    repeated_check = await post_check(owner, id=check["id"], title="Changed")
 
     assert repeated_check == check
-    assert await list_checks(owner) == [check]
+    assert await list_items(owner, "/checks") == [check]
 
 
 async def test_concurrent_creates_with_one_id_store_one_check(owner):
     fields = {"id": str(uuid4()), "items": [{"key": "glass", "category": "body"}]}
 
-    first, second = await asyncio.gather(*(create_check(owner, **fields) for _ in range(2)))
+    first, second = await asyncio.gather(*(post_check(owner, **fields) for _ in range(2)))
 
-    assert await list_checks(owner) == [first] == [second]
+    assert await list_items(owner, "/checks") == [first] == [second]
 
 
 @pytest.mark.parametrize(
@@ -97,7 +70,7 @@ async def test_concurrent_creates_with_one_id_store_one_check(owner):
     ],
 )
 async def test_create_names_the_invalid_field(owner, field_name, value):
-    response = await owner.client.post("/checks", json=build_check(**{field_name: value}))
+    response = await owner.client.post("/checks", json=build_check_body(**{field_name: value}))
 
     assert response.status_code == 422
     assert list(response.json()["fieldErrors"]) == [field_name]
@@ -107,16 +80,16 @@ async def test_create_names_the_invalid_field(owner, field_name, value):
 async def test_create_requires_premium(create_account, tier):
     account = await create_account(tier)
 
-    response = await account.client.post("/checks", json=build_check())
+    response = await account.client.post("/checks", json=build_check_body())
 
     assert (response.status_code, response.json()["errorCode"]) == (403, "premiumRequired")
-    assert await list_checks(account) == []
+    assert await list_items(account, "/checks") == []
 
 
 async def test_repeated_create_succeeds_after_a_lapse(context, owner, check):
-    await expire_premium(context, owner)
+    await set_tier(context, owner, "lapsed")
 
-    assert await create_check(owner, id=check["id"]) == check
+    assert await post_check(owner, id=check["id"]) == check
 
 
 OPERATIONS = [
@@ -129,7 +102,7 @@ OPERATIONS = [
 
 @pytest.mark.parametrize(("method", "suffix", "body"), OPERATIONS)
 async def test_lapsed_owner_keeps_access(context, owner, check, method, suffix, body):
-    await expire_premium(context, owner)
+    await set_tier(context, owner, "lapsed")
 
     response = await owner.client.request(method, f"/checks/{check['id']}{suffix}", json=body)
 
@@ -143,11 +116,11 @@ async def test_another_user_gets_a_404(create_account, owner, check, method, suf
     response = await other_user.client.request(method, f"/checks/{check['id']}{suffix}", json=body)
 
     assert response.status_code == 404
-    assert await list_checks(owner) == [check]
+    assert await list_items(owner, "/checks") == [check]
 
 
 async def test_list_omits_other_users_checks(create_account, check):
-    assert await list_checks(await create_account("premium")) == []
+    assert await list_items(await create_account("premium"), "/checks") == []
 
 
 async def test_guest_gets_a_401(guest_client):
@@ -155,7 +128,7 @@ async def test_guest_gets_a_401(guest_client):
 
 
 async def test_update_keeps_the_omitted_fields(owner):
-    check = await create_check(owner, drivetrain="electric", location="Augsburg")
+    check = await post_check(owner, drivetrain="electric", location="Augsburg")
 
     response = await owner.client.patch(f"/checks/{check['id']}", json={"status": "finished"})
 
@@ -228,7 +201,7 @@ async def test_removing_a_photo_deletes_only_that_file(settings, owner, check):
 
 async def test_item_beyond_the_limit_is_refused(owner):
     items = [{"key": f"item{index}", "category": "body"} for index in range(200)]
-    check = await create_check(owner, items=items)
+    check = await post_check(owner, items=items)
 
     response = await patch_item(owner, check, status="ok")
 
@@ -257,12 +230,12 @@ async def test_delete_keeps_the_report(owner, check):
 
 async def test_list_statement_count_is_constant(owner, check, record_statements):
     with record_statements() as statements_for_one_check:
-        await list_checks(owner)
+        await list_items(owner, "/checks")
     items = [{"key": f"item{index}", "category": "body"} for index in range(20)]
     for _ in range(10):
-        await create_check(owner, items=items)
+        await post_check(owner, items=items)
 
     with record_statements() as statements_for_eleven_checks:
-        await list_checks(owner)
+        await list_items(owner, "/checks")
 
     assert len(statements_for_eleven_checks) == len(statements_for_one_check)

@@ -17,7 +17,8 @@ from handschlag.models.transfer import HistoryTransfer
 from handschlag.services.cleanup import delete_expired_records
 from tests.contracts.support import create_host
 from tests.sample_files import list_stored_files, upload_attachment
-from tests.service_histories import create_entry_with_files, create_transfer_code, create_vehicle
+from tests.sample_records import create_vehicle
+from tests.service_histories import create_entry_with_files, create_transfer_code
 
 # The column that decides when each kind of record expires.
 EXPIRY_COLUMNS = [

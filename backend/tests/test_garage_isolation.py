@@ -1,9 +1,9 @@
 from dataclasses import dataclass
 
-import httpx
 import pytest
 
-from tests.garage_records import (
+from tests.conftest import Account
+from tests.sample_records import (
     build_appointment_body,
     build_vehicle_body,
     list_items,
@@ -14,7 +14,7 @@ from tests.garage_records import (
 
 @dataclass
 class Garage:
-    client: httpx.AsyncClient
+    account: Account
     vehicle_id: str
     appointment_id: str
 
@@ -60,19 +60,19 @@ FOREIGN_REQUESTS = {
 
 @pytest.fixture
 def create_garage(create_account):
-    async def create():
-        client = (await create_account()).client
-        vehicle = await post_vehicle(client)
-        appointment = await post_appointment(client, vehicle["id"])
-        return Garage(client, vehicle["id"], appointment["id"])
+    async def create_filled_garage():
+        account = await create_account()
+        vehicle = await post_vehicle(account)
+        appointment = await post_appointment(account, vehicle["id"])
+        return Garage(account, vehicle["id"], appointment["id"])
 
-    return create
+    return create_filled_garage
 
 
 async def list_records(garage):
     return [
-        *await list_items(garage.client, "/vehicles"),
-        *await list_items(garage.client, "/appointments"),
+        *await list_items(garage.account, "/vehicles"),
+        *await list_items(garage.account, "/appointments"),
     ]
 
 
@@ -82,7 +82,7 @@ async def test_another_users_record_is_not_found_and_unchanged(create_garage, re
     expected_records = await list_records(owner)
     method, path, body = FOREIGN_REQUESTS[request_name](owner, caller)
 
-    response = await caller.client.request(method, path, json=body)
+    response = await caller.account.client.request(method, path, json=body)
 
     assert response.status_code == 404
     assert await list_records(owner) == expected_records
@@ -100,7 +100,7 @@ async def test_lists_hold_only_the_callers_records(create_garage):
 async def test_filter_by_another_users_vehicle_lists_nothing(create_garage):
     owner, caller = await create_garage(), await create_garage()
 
-    assert await list_items(caller.client, "/appointments", vehicleId=owner.vehicle_id) == []
+    assert await list_items(caller.account, "/appointments", vehicleId=owner.vehicle_id) == []
 
 
 @pytest.mark.parametrize("path", ["/vehicles", "/appointments"])

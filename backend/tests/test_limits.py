@@ -5,7 +5,8 @@ from uuid import uuid4
 import pytest
 
 from tests.contracts.support import create_host
-from tests.service_histories import create_vehicle, post_entry
+from tests.sample_records import create_vehicle
+from tests.service_histories import post_entry
 
 MEGABYTE = 1024 * 1024
 MULTIPART_TYPE = "multipart/form-data; boundary=x"

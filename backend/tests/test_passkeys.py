@@ -41,11 +41,6 @@ async def expire_challenges(context):
 
 
 @pytest.fixture
-async def account(create_account):
-    return await create_account()
-
-
-@pytest.fixture
 async def authenticator(account):
     """Holds a passkey of `account`."""
     authenticator = Authenticator()

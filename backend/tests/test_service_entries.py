@@ -2,27 +2,16 @@ import asyncio
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import update
 
-from handschlag.database import open_transaction
-from handschlag.models.user import User
 from tests.sample_files import list_stored_files, upload_attachment
-from tests.service_histories import create_entry_with_files, create_vehicle, list_items, post_entry
-
-
-@pytest.fixture
-async def owner(create_account):
-    return await create_account("premium")
+from tests.sample_records import create_vehicle, list_items
+from tests.service_histories import create_entry_with_files, post_entry
+from tests.tiers import set_tier
 
 
 @pytest.fixture
 async def vehicle_id(owner):
     return await create_vehicle(owner)
-
-
-async def end_premium(context):
-    async with open_transaction(context.engine) as session:
-        await session.execute(update(User).values(premium_expires_at=None))
 
 
 async def test_created_entry_is_listed_with_its_attachments_in_order(owner, vehicle_id):
@@ -61,7 +50,7 @@ async def test_create_requires_premium(create_account, tier):
 
 async def test_repeated_create_succeeds_after_a_lapse(context, owner, vehicle_id):
     entry = (await post_entry(owner, vehicle_id)).json()
-    await end_premium(context)
+    await set_tier(context, owner, "lapsed")
 
     response = await post_entry(owner, vehicle_id, id=entry["id"])
 
@@ -70,7 +59,7 @@ async def test_repeated_create_succeeds_after_a_lapse(context, owner, vehicle_id
 
 async def test_entry_can_be_corrected_after_a_lapse(context, owner, vehicle_id):
     entry = await create_entry_with_files(owner, vehicle_id)
-    await end_premium(context)
+    await set_tier(context, owner, "lapsed")
 
     response = await owner.client.patch(f"/service-entries/{entry['id']}", json={"mileageKm": 1})
 
@@ -133,6 +122,14 @@ async def test_deleting_a_vehicle_deletes_the_attachments_of_its_entries(owner, 
 
     response = await owner.client.get(f"/attachments/{entry['attachments'][0]['id']}")
     assert response.status_code == 404
+
+
+async def test_deleting_a_vehicle_deletes_its_files(settings, owner, vehicle_id):
+    await create_entry_with_files(owner, vehicle_id)
+
+    await owner.client.delete(f"/vehicles/{vehicle_id}")
+
+    assert list_stored_files(settings) == []
 
 
 async def test_list_filters_by_vehicle(owner, vehicle_id):

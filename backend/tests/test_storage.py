@@ -10,12 +10,8 @@ from handschlag.models.attachment import Attachment
 from handschlag.services.attachments import copy_attachments, delete_unclaimed_attachments
 from handschlag.services.storage import delete_all_unreferenced_files
 from tests.sample_files import list_stored_files, upload_attachment
-from tests.service_histories import create_entry_with_files, create_vehicle, post_entry
-
-
-@pytest.fixture
-async def owner(create_account):
-    return await create_account("premium")
+from tests.sample_records import create_vehicle
+from tests.service_histories import create_entry_with_files, post_entry
 
 
 async def run_cleanup_after(context, day_count):
@@ -49,15 +45,6 @@ async def test_attachment_of_one_entry_cannot_be_claimed_by_another(owner):
     response = await post_entry(owner, vehicle_id, attachmentIds=[entry["attachments"][0]["id"]])
 
     assert response.json()["errorCode"] == "attachmentUnavailable"
-
-
-async def test_deleting_a_vehicle_removes_its_files_from_disk(settings, owner):
-    vehicle_id = await create_vehicle(owner)
-    await create_entry_with_files(owner, vehicle_id)
-
-    await owner.client.delete(f"/vehicles/{vehicle_id}")
-
-    assert list_stored_files(settings) == []
 
 
 @pytest.mark.parametrize(("day_count", "expected_file_count"), [(89, 1), (91, 0)])

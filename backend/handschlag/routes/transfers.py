@@ -36,7 +36,7 @@ async def limit_code_use(context: Context, user: CurrentUser, address: ClientAdd
     )
 
 
-RATE_LIMITED = Depends(limit_code_use)
+CODE_RATE_LIMIT = Depends(limit_code_use)
 
 
 @router.get("")
@@ -52,7 +52,7 @@ async def list_transfers(
     return Page(items=items, next_cursor=next_cursor)
 
 
-@router.post("", status_code=201, dependencies=[RATE_LIMITED])
+@router.post("", status_code=201, dependencies=[CODE_RATE_LIMIT])
 async def create_transfer(
     body: TransferCreateRequest, context: Context, session: Session, user: PremiumUser
 ) -> TransferResponse:
@@ -60,12 +60,12 @@ async def create_transfer(
     return transfers.build_transfer_response(transfer, user)
 
 
-@router.post("/requests", status_code=201, dependencies=[RATE_LIMITED])
+@router.post("/requests", status_code=201, dependencies=[CODE_RATE_LIMIT])
 async def request_transfer(session: Session, user: CurrentUser) -> TransferResponse:
     return transfers.build_transfer_response(await transfers.request_transfer(session, user), user)
 
 
-@router.post("/preview", dependencies=[RATE_LIMITED])
+@router.post("/preview", dependencies=[CODE_RATE_LIMIT])
 async def preview_transfer(
     body: TransferCodeRequest, session: Session, user: CurrentUser
 ) -> TransferPreview:
@@ -73,7 +73,7 @@ async def preview_transfer(
     return await transfers.preview_transfer(session, user, body.transfer_code)
 
 
-@router.post("/redeem", dependencies=[RATE_LIMITED])
+@router.post("/redeem", dependencies=[CODE_RATE_LIMIT])
 async def redeem_transfer(
     body: RedeemRequest, context: Context, session: Session, user: CurrentUser
 ) -> RedeemResponse:

@@ -3,11 +3,16 @@
 import re
 from uuid import uuid4
 
-from tests import sample_records
 from tests.contracts.support import COMPLETE_VALUES, add_guest, create_host, fill_fields, sign_all
 from tests.sample_files import upload_attachment, upload_document
-from tests.sample_records import get_id
-from tests.service_histories import create_transfer_code, create_vehicle, post_entry, send_history
+from tests.sample_records import (
+    create_passkey,
+    create_vehicle,
+    get_id,
+    post_appointment,
+    post_check,
+)
+from tests.service_histories import create_transfer_code, post_entry, send_history
 
 PLACEHOLDER_PATTERN = re.compile(r"\{(\w+)\}")
 
@@ -39,14 +44,14 @@ class Placeholders:
         return re.search(r"\d{6}", self.context.mailer.mails[-1].body).group()
 
     async def create_passkey_id(self):
-        return await sample_records.create_passkey(self.context, self.owner)
+        return await create_passkey(self.context, self.owner)
 
     async def create_vehicle_id(self):
         return await create_vehicle(self.owner)
 
     async def create_appointment_id(self):
         vehicle_id = await self.get_value("vehicle_id")
-        return await sample_records.create_appointment(self.owner, vehicle_id)
+        return (await post_appointment(self.owner, vehicle_id))["id"]
 
     async def create_entry_id(self):
         return get_id(await post_entry(self.owner, await self.get_value("vehicle_id")))
@@ -71,7 +76,7 @@ class Placeholders:
         return get_id(await upload_document(self.owner))
 
     async def create_check_id(self):
-        return await sample_records.create_check(self.owner)
+        return (await post_check(self.owner))["id"]
 
     async def create_item_key(self):
         return "bodyRust"

@@ -2,15 +2,11 @@ import json
 
 import pytest
 from fastapi.routing import iter_route_contexts
-from sqlalchemy import update
 
-from handschlag.clock import get_current_time
-from handschlag.database import open_transaction
 from handschlag.main import create_api
-from handschlag.models.user import User
 from tests.access.placeholders import PLACEHOLDER_PATTERN, Placeholders
 from tests.access.table import RULES
-from tests.conftest import PREMIUM_OFFSET_BY_TIER
+from tests.tiers import set_tier
 
 RECORD_RULES = [rule for rule in RULES if PLACEHOLDER_PATTERN.search(rule.route)]
 
@@ -23,22 +19,9 @@ def remove_parameter_names(route):
     return PLACEHOLDER_PATTERN.sub("{}", route)
 
 
-async def set_tier(context, account, tier):
-    offset = PREMIUM_OFFSET_BY_TIER.get(tier)
-    expires_at = get_current_time() + offset if offset else None
-    async with open_transaction(context.engine) as session:
-        statement = update(User).where(User.id == account.user_id)
-        await session.execute(statement.values(premium_expires_at=expires_at))
-
-
-@pytest.fixture
-async def owner(create_account):
-    return await create_account("premium")
-
-
 @pytest.fixture
 def prepare_request(context, owner, create_account):
-    async def prepare(rule):
+    async def prepare_rule_request(rule):
         """Create the owner's records that `rule` names, and return the request's arguments."""
         placeholders = Placeholders(context, owner, create_account)
         method, url = (await placeholders.substitute(rule.route)).split()
@@ -47,7 +30,7 @@ def prepare_request(context, owner, create_account):
             return {"method": method, "url": url, "json": body}
         return {"method": method, "url": url, "data": body, "files": {"file": rule.file_content}}
 
-    return prepare
+    return prepare_rule_request
 
 
 def test_table_lists_every_route():

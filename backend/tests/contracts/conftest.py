@@ -55,9 +55,9 @@ async def pending_handover(seller, buyer):
 
 @pytest.fixture
 def connect_peer(connect_socket):
-    async def connect(party, **options):
+    async def connect_party(party, **options):
         peer = Peer(await connect_socket(party.account.token, **options), party.contract_id)
         await peer.call("contract:join")
         return peer
 
-    return connect
+    return connect_party

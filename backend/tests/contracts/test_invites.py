@@ -176,12 +176,18 @@ async def test_solo_contract_cannot_invite(solo_host):
     assert get_error(await solo_host.request("POST", "/invite")) == (409, "contractIsSolo")
 
 
-async def test_switching_to_live_clears_signatures_and_the_second_role(solo_host):
+async def test_switching_to_live_clears_the_signatures(solo_host):
     await solo_host.sign(role="buyer")
 
     contract = (await solo_host.request("POST", "/live")).json()
 
-    assert (contract["signatures"], contract["editableRoles"]) == ([], ["seller"])
+    assert contract["signatures"] == []
+
+
+async def test_switching_to_live_limits_the_host_to_their_role(solo_host):
+    contract = (await solo_host.request("POST", "/live")).json()
+
+    assert contract["editableRoles"] == ["seller"]
 
 
 async def test_live_contract_cannot_be_signed_before_the_guest_joins(solo_host):

@@ -38,13 +38,8 @@ def receipt_verifier(settings, app_store, play_store, accept_test_purchases):
 
 
 @pytest.fixture
-async def account(create_account):
-    return await create_account()
-
-
-@pytest.fixture
 def advance_time(context):
-    async def advance(duration):
+    async def backdate_subscriptions(duration):
         """Move the stored times back by `duration`. The mock stores keep their state."""
         async with open_transaction(context.engine) as session:
             await session.execute(
@@ -57,4 +52,4 @@ def advance_time(context):
                 update(User).values(premium_expires_at=User.premium_expires_at - duration)
             )
 
-    return advance
+    return backdate_subscriptions

@@ -5,7 +5,8 @@ from sqlalchemy import update
 
 from handschlag.database import open_transaction
 from handschlag.models.transfer import HistoryTransfer
-from tests.service_histories import create_entry_with_files, create_vehicle
+from tests.sample_records import create_vehicle
+from tests.service_histories import create_entry_with_files
 
 
 @pytest.fixture
@@ -28,9 +29,9 @@ async def vehicle_id(seller):
 
 @pytest.fixture
 def advance_time(context):
-    async def advance(**duration):
+    async def backdate_transfers(**duration):
         expires_at = HistoryTransfer.expires_at - timedelta(**duration)
         async with open_transaction(context.engine) as session:
             await session.execute(update(HistoryTransfer).values(expires_at=expires_at))
 
-    return advance
+    return backdate_transfers

@@ -6,13 +6,8 @@ import pytest
 from handschlag.database import open_transaction
 from handschlag.services.transfers import delete_expired_transfers
 from tests.sample_files import list_stored_files
-from tests.service_histories import (
-    create_transfer_code,
-    create_vehicle,
-    list_items,
-    redeem_code,
-    send_history,
-)
+from tests.sample_records import create_vehicle, list_items
+from tests.service_histories import create_transfer_code, redeem_code, send_history
 
 
 async def request_code(buyer):

@@ -3,12 +3,13 @@ import pytest
 from handschlag.database import open_transaction
 from handschlag.models.contract import Contract
 from handschlag.services.transfers import delete_expired_transfers
-from tests.service_histories import create_vehicle, list_items, redeem_code, send_history
+from tests.sample_records import create_vehicle, list_items
+from tests.service_histories import redeem_code, send_history
 
 
 @pytest.fixture
 def insert_contract(context, seller, buyer):
-    async def insert(**overrides):
+    async def insert_row(**overrides):
         values = {"guest_id": buyer.user_id, "host_role": "seller", "status": "completed"}
         contract = Contract(
             host_id=seller.user_id, mode="live", fields={}, suggestions={}, **values | overrides
@@ -17,7 +18,7 @@ def insert_contract(context, seller, buyer):
             session.add(contract)
         return str(contract.id)
 
-    return insert
+    return insert_row
 
 
 async def test_buyer_finds_the_transfer_by_contract_and_merges_it(

@@ -4,12 +4,10 @@ from handschlag.database import open_transaction
 from handschlag.models.user import User
 from handschlag.services.storage import schedule_file_cleanup
 from tests.sample_files import PDF_BYTES, list_stored_files
+from tests.sample_records import VIN, create_vehicle, list_items
 from tests.service_histories import (
-    VIN,
     create_entry_with_files,
     create_transfer_code,
-    create_vehicle,
-    list_items,
     post_entry,
     redeem_code,
 )
