@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test'
 
-import { getField, openTab, pressButton, setApiReachable } from './support/actions'
-import { buildItems, createCheck, openCheck, selectChoice } from './support/checks'
+import { getField, openTab, pressButton, selectChoice, setApiReachable } from './support/actions'
+import { buildItems, createCheck, openCheck } from './support/checks'
 import { expect, test } from './support/fixtures'
 import { fetchDocument, readPdf, waitForPdf } from './support/pdf'
 import { createPhoto, pickFiles } from './support/sampleFiles'

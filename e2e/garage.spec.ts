@@ -1,16 +1,14 @@
 import type { Page } from '@playwright/test'
 
 import { getField, openTab, pickDate, pressButton, setApiReachable } from './support/actions'
+import { listItems } from './support/api'
 import { expect, test } from './support/fixtures'
-import type { Phone } from './support/fixtures'
 import {
   getDateInDays,
   listNotificationTimes,
   postAppointment,
   postVehicle,
 } from './support/garage'
-
-const listItems = async ({ api }: Phone, path: string) => (await (await api.get(path)).json()).items
 
 const fillVehicleForm = async (page: Page, vin: string) => {
   await pressButton(page, 'Add vehicle')
@@ -39,7 +37,7 @@ test('acceptance check 2: an invalid VIN shows an error and saves nothing', asyn
   await expect(phone.page.getByRole('alert')).toContainText('A VIN has 17 characters')
   await phone.page.reload()
   await expect(phone.page.getByText('Add your first vehicle')).toBeVisible()
-  expect(await listItems(phone, '/vehicles')).toEqual([])
+  expect(await listItems(phone.api, '/vehicles')).toEqual([])
 })
 
 test('acceptance check 3: a valid vehicle appears and survives a restart', async ({
@@ -56,7 +54,7 @@ test('acceptance check 3: a valid vehicle appears and survives a restart', async
   await phone.page.reload()
   await expect(card).toBeVisible()
   await expect
-    .poll(() => listItems(phone, '/vehicles'))
+    .poll(() => listItems(phone.api, '/vehicles'))
     .toMatchObject([{ vin: 'WVWZZZ1KZAW123456', hsn: '0603', tsn: 'AAA', mileageKm: 80_000 }])
 })
 
@@ -96,8 +94,8 @@ test('a vehicle and its appointment created offline survive a restart and arrive
   await setApiReachable(page, true)
   await page.reload()
 
-  await expect.poll(() => listItems(phone, '/appointments')).toHaveLength(1)
-  expect(await listItems(phone, '/vehicles')).toHaveLength(1)
+  await expect.poll(() => listItems(phone.api, '/appointments')).toHaveLength(1)
+  expect(await listItems(phone.api, '/vehicles')).toHaveLength(1)
 })
 
 test('a second phone in another time zone reminds at its own 09:00', async ({ openPhone }) => {
@@ -122,7 +120,7 @@ test('a date entered after midnight in Berlin is the same date in Los Angeles', 
   await pressButton(phone.page, /^Due on/)
   await pressButton(phone.page, 'Done')
   await pressButton(phone.page, 'Save')
-  await expect.poll(() => listItems(phone, '/appointments')).toHaveLength(1)
+  await expect.poll(() => listItems(phone.api, '/appointments')).toHaveLength(1)
 
   const { page } = await openPhone({ email: phone.email, timezoneId: 'America/Los_Angeles' })
   await openInspection(page)
@@ -141,14 +139,17 @@ test('two phones that complete the same appointment create one next occurrence',
   await setApiReachable(offlinePhone.page, false)
   await pressButton(offlinePhone.page, 'Mark as done')
   await pressButton(phone.page, 'Mark as done')
-  await expect.poll(() => listItems(phone, '/appointments')).toHaveLength(2)
+  await expect.poll(() => listItems(phone.api, '/appointments')).toHaveLength(2)
 
   await setApiReachable(offlinePhone.page, true)
   const lastWrite = offlinePhone.page.waitForResponse((r) => r.request().method() === 'PATCH')
   await offlinePhone.page.reload()
   await lastWrite
 
-  expect(await listItems(phone, '/appointments')).toMatchObject([{ done: true }, { done: false }])
+  expect(await listItems(phone.api, '/appointments')).toMatchObject([
+    { done: true },
+    { done: false },
+  ])
 })
 
 test('a notification that launches the app opens its appointment', async ({ openPhone }) => {

@@ -1,11 +1,12 @@
-import { getField, pickDate, pressButton, setApiReachable } from './support/actions'
+import { getField, pickDate, pressButton, selectChoice, setApiReachable } from './support/actions'
+import { listItems } from './support/api'
 import { expect, test } from './support/fixtures'
 import { postVehicle } from './support/garage'
 import { fetchDocument, readPdf, waitForPdf } from './support/pdf'
 import { createPdfFile, createPhoto, pickFiles } from './support/sampleFiles'
-import { choose, openServiceBook, postServiceEntry } from './support/serviceBook'
+import { openServiceBook, postServiceEntry } from './support/serviceBook'
 
-const listEntries = async (api) => (await (await api.get('/service-entries')).json()).items
+const listEntries = (api) => listItems(api, '/service-entries')
 
 const fillNewEntry = async (page, mileage, description) => {
   await pressButton(page, 'Entry')
@@ -139,7 +140,7 @@ test('an export without costs and receipts holds neither', async ({ openPhone })
   await openServiceBook(page)
 
   await pressButton(page, 'Export history')
-  await choose(page, 'Leave out')
+  await selectChoice(page, 'Leave out')
   await pressButton(page, 'Create PDF')
 
   const pdf = await readPdf((await fetchDocument(api, 'serviceHistory')).bytes)

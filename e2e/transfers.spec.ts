@@ -1,12 +1,7 @@
-import { getField, pressButton } from './support/actions'
+import { getField, pressButton, selectChoice } from './support/actions'
 import { expect, test } from './support/fixtures'
 import { postVehicle } from './support/garage'
-import {
-  captureTransferCode,
-  choose,
-  openServiceBook,
-  postServiceEntry,
-} from './support/serviceBook'
+import { captureTransferCode, openServiceBook, postServiceEntry } from './support/serviceBook'
 
 const VIN = 'WVWZZZ1KZAW123456'
 
@@ -19,7 +14,7 @@ const openSeller = async (openPhone) => {
   }
   await openServiceBook(seller.page)
   await pressButton(seller.page, 'Transfer')
-  await choose(seller.page, 'Include')
+  await selectChoice(seller.page, 'Include')
   return seller
 }
 
@@ -31,7 +26,7 @@ const showBuyerCode = async (page) => {
 }
 
 const sendToBuyerCode = async (page, transferCode) => {
-  await choose(page, 'Buyer’s code')
+  await selectChoice(page, 'Buyer’s code')
   await getField(page, 'Buyer’s code').fill(transferCode)
   await pressButton(page, 'Send to buyer')
 }

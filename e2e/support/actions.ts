@@ -11,6 +11,9 @@ export const pressButton = (page: Page, name: string | RegExp) =>
 export const openTab = (page: Page, name: string | RegExp) =>
   page.getByRole('tab', { name }).click()
 
+export const selectChoice = (page: Page, name: string | RegExp) =>
+  page.getByRole('radio', { name, exact: true }).click()
+
 export const getField = (page: Page, label: string | RegExp) =>
   page.getByRole('textbox', { name: label, exact: true })
 

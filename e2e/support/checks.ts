@@ -1,10 +1,8 @@
-import { randomUUID } from 'node:crypto'
-
 import type { APIRequestContext, Page } from '@playwright/test'
 
 import entriesByCategory from '../../mobile/config/checklistEntries.json'
 import { openTab, pressButton } from './actions'
-import { expect } from './fixtures'
+import { postRecord } from './api'
 
 /** Answers each item of a combustion car with OK, unless `answerByKey` has other values. */
 export const buildItems = (answerByKey: Record<string, object> = {}) =>
@@ -14,17 +12,16 @@ export const buildItems = (answerByKey: Record<string, object> = {}) =>
       .map(({ key }) => ({ key, category, status: 'ok', ...answerByKey[key] })),
   )
 
-export const createCheck = async (api: APIRequestContext, fields: object = {}) => {
-  const defaults = { title: 'VW Golf', make: 'VW', model: 'Golf', date: '2027-01-10' }
-  const response = await api.post('/checks', { data: { id: randomUUID(), ...defaults, ...fields } })
-  await expect(response).toBeOK()
-  return response.json()
-}
+export const createCheck = (api: APIRequestContext, fields: object = {}) =>
+  postRecord(api, '/checks', {
+    title: 'VW Golf',
+    make: 'VW',
+    model: 'Golf',
+    date: '2027-01-10',
+    ...fields,
+  })
 
 export const openCheck = async (page: Page, title: string, toolsLabel = 'Tools') => {
   await openTab(page, toolsLabel)
   await pressButton(page, new RegExp(`^${title}`))
 }
-
-export const selectChoice = (page: Page, name: string) =>
-  page.getByRole('radio', { name, exact: true }).click()

@@ -1,11 +1,9 @@
-import { randomUUID } from 'node:crypto'
-
-import type { APIResponse, Page } from '@playwright/test'
+import type { Page } from '@playwright/test'
 
 import type { Schemas } from '../../mobile/services/apiTypes'
 import type { Contract, ContractRole, ContractStage } from '../../mobile/services/contractTypes'
 import { getField, openTab } from './actions'
-import { expect } from './fixtures'
+import { postRecord, readJson } from './api'
 import type { Phone } from './fixtures'
 
 type ContractOptions = Partial<Schemas['CreateContractRequest']>
@@ -14,22 +12,12 @@ const SAMPLE_STROKES = [
   Array.from({ length: 60 }, (_, index) => [20 + index * 5, 60 + 30 * Math.sin(index / 3)]),
 ]
 
-const readJson = async (request: Promise<APIResponse>) => {
-  const response = await request
-  expect(response.ok(), await response.text()).toBe(true)
-  return response.json()
-}
-
 export const fetchContract = ({ api }: Phone, contractId: string): Promise<Contract> =>
   readJson(api.get(`/contracts/${contractId}`))
 
 /** By default a two-phone contract whose host sells. `host` needs premium. */
 export const createContract = (host: Phone, options: ContractOptions = {}): Promise<Contract> =>
-  readJson(
-    host.api.post('/contracts', {
-      data: { id: randomUUID(), hostRole: 'seller', mode: 'live', ...options },
-    }),
-  )
+  postRecord(host.api, '/contracts', { hostRole: 'seller', mode: 'live', ...options })
 
 export const createInviteCode = async (host: Phone, contractId: string): Promise<string> =>
   (await readJson(host.api.post(`/contracts/${contractId}/invite`))).inviteCode

@@ -1,9 +1,7 @@
-import { randomUUID } from 'node:crypto'
-
 import type { Page } from '@playwright/test'
 import { addDays, format } from 'date-fns'
 
-import { expect } from './fixtures'
+import { postRecord } from './api'
 import type { Phone } from './fixtures'
 
 /** The calendar date `dayCount` days from today, in the phones' default time zone. */
@@ -12,15 +10,12 @@ export const getDateInDays = (dayCount: number) => {
   return format(addDays(new Date(`${today}T12:00`), dayCount), 'yyyy-MM-dd')
 }
 
-export const postRecord = async ({ api }: Phone, path: string, data: object): Promise<string> => {
-  const response = await api.post(path, { data: { id: randomUUID(), ...data } })
-  await expect(response).toBeOK()
-  return (await response.json()).id
-}
+const createRecord = async ({ api }: Phone, path: string, data: object): Promise<string> =>
+  (await postRecord(api, path, data)).id
 
 /** Creates a vehicle through the API and returns its ID. The app shows it after a reload. */
 export const postVehicle = (phone: Phone, overrides = {}) =>
-  postRecord(phone, '/vehicles', {
+  createRecord(phone, '/vehicles', {
     make: 'VW',
     model: 'Golf',
     plate: 'M AB 1234',
@@ -29,7 +24,7 @@ export const postVehicle = (phone: Phone, overrides = {}) =>
   })
 
 export const postAppointment = (phone: Phone, vehicleId: string, overrides = {}) =>
-  postRecord(phone, '/appointments', {
+  createRecord(phone, '/appointments', {
     vehicleId,
     type: 'inspection',
     dueDate: getDateInDays(10),

@@ -4,6 +4,7 @@ import path from 'node:path'
 import type { APIRequestContext, Page } from '@playwright/test'
 import { extractText, getDocumentProxy, getResolvedPDFJS } from 'unpdf'
 
+import { listItems } from './api'
 import { APP_URL } from './environment'
 import { expect } from './fixtures'
 
@@ -25,10 +26,8 @@ export const readPdf = async (bytes: Uint8Array) => {
 
 /** Waits until the user has a document of `kind` on the server, and returns the newest. */
 export const fetchDocument = async (api: APIRequestContext, kind: string) => {
-  const findDocument = async () => {
-    const { items } = await (await api.get('/documents')).json()
-    return items.findLast((item) => item.kind === kind)
-  }
+  const findDocument = async () =>
+    (await listItems(api, '/documents')).findLast((item) => item.kind === kind)
   await expect.poll(findDocument, { timeout: 60_000 }).toBeDefined()
   const document = await findDocument()
   const bytes = await (await api.get(`/documents/${document.id}/file`)).body()

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test'
 
 import { pressButton } from './actions'
+import { postRecord } from './api'
 import type { Phone } from './fixtures'
-import { postRecord } from './garage'
 import { uploadAttachment } from './sampleFiles'
 import type { SampleFile } from './sampleFiles'
 
@@ -21,7 +21,7 @@ export const postServiceEntry = async (
     ...receipts.map((file) => uploadAttachment(phone.api, file, 'receipt')),
     ...photos.map((file) => uploadAttachment(phone.api, file)),
   ])
-  return postRecord(phone, '/service-entries', {
+  const entry = await postRecord(phone.api, '/service-entries', {
     vehicleId,
     date: '2026-03-01',
     mileageKm: 80_000,
@@ -31,6 +31,7 @@ export const postServiceEntry = async (
     attachmentIds: attachments.map(({ id }) => id),
     ...overrides,
   })
+  return entry.id as string
 }
 
 /** Restarts the app and opens the book of the garage's VW Golf. */
@@ -48,5 +49,3 @@ export const captureTransferCode = async (page: Page, createCode: () => Promise<
   ])
   return (await response.json()).transferCode as string
 }
-
-export const choose = (page: Page, name: string) => page.getByRole('radio', { name }).click()

@@ -1,5 +1,5 @@
-import { getField, openTab, pressButton, setApiReachable } from '../support/actions'
-import { buildItems, createCheck, openCheck, selectChoice } from '../support/checks'
+import { getField, openTab, pressButton, selectChoice, setApiReachable } from '../support/actions'
+import { buildItems, createCheck, openCheck } from '../support/checks'
 import { fetchDocument, savePdfPages, waitForPdf } from '../support/pdf'
 import { createPhoto, pickFiles } from '../support/sampleFiles'
 import { defineTour } from '../support/tour'

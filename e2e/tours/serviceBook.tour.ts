@@ -1,13 +1,8 @@
-import { getField, pressButton, setApiReachable } from '../support/actions'
+import { getField, pressButton, selectChoice, setApiReachable } from '../support/actions'
 import { postVehicle } from '../support/garage'
 import { fetchDocument, savePdfPages, waitForPdf } from '../support/pdf'
 import { createPdfFile, createPhoto } from '../support/sampleFiles'
-import {
-  captureTransferCode,
-  choose,
-  openServiceBook,
-  postServiceEntry,
-} from '../support/serviceBook'
+import { captureTransferCode, openServiceBook, postServiceEntry } from '../support/serviceBook'
 import { defineTour } from '../support/tour'
 
 const GOLF = {
@@ -116,7 +111,7 @@ defineTour('transfer', async ({ openPhone, capture, texts }) => {
   await capture(seller.page, 'send')
   await pressButton(seller.page, transfers.send.createCode)
   await capture(seller.page, 'choice-required')
-  await choose(seller.page, serviceBook.contents.include)
+  await selectChoice(seller.page, serviceBook.contents.include)
   const transferCode = await captureTransferCode(seller.page, () =>
     pressButton(seller.page, transfers.send.createCode),
   )
@@ -150,8 +145,8 @@ defineTour('transfer', async ({ openPhone, capture, texts }) => {
   )
   await capture(page, 'request')
   await pressButton(page, common.back)
-  await choose(seller.page, serviceBook.contents.exclude)
-  await choose(seller.page, transfers.send.buyerCode)
+  await selectChoice(seller.page, serviceBook.contents.exclude)
+  await selectChoice(seller.page, transfers.send.buyerCode)
   await getField(seller.page, transfers.send.buyerCode).fill(buyerCode)
   await capture(seller.page, 'buyer-code')
   await pressButton(seller.page, transfers.send.sendToBuyer)
