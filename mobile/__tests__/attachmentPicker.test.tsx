@@ -1,9 +1,10 @@
 import { NavigationContainer } from '@react-navigation/native'
-import { render, screen, userEvent } from '@testing-library/react-native'
+import { render, screen } from '@testing-library/react-native'
 import { openSettings } from 'expo-linking'
 import { useState } from 'react'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 
+import { pressButton } from '@/__tests__/support/actions'
 import { createTemporaryFile } from '@/__tests__/support/fakes/files'
 import { mockApi } from '@/__tests__/support/mockApi'
 import { signIn } from '@/__tests__/support/session'
@@ -36,8 +37,6 @@ const PickerHost = ({ kind }) => {
     </GestureHandlerRootView>
   )
 }
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }))
 
 const pickFromGallery = async (imageCount) => {
   const images = Array.from({ length: imageCount }, () => ({ uri: createTemporaryFile() }))

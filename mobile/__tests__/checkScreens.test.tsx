@@ -1,5 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native'
 
+import { pressButton, selectChoice } from '@/__tests__/support/actions'
 import { createCheck, createItem } from '@/__tests__/support/checks'
 import { createErrorReply, createPage, mockApi } from '@/__tests__/support/mockApi'
 import { openScreen, renderApp } from '@/__tests__/support/renderApp'
@@ -12,8 +13,6 @@ const FIRST_QUESTION = 'Is the original registration certificate part I here?'
 const SECOND_QUESTION = 'Is the original registration certificate part II here?'
 const FIRST_ITEM_ROUTE = 'PATCH /checks/check-1/items/registrationPart1'
 
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }))
-const selectChoice = (name) => userEvent.press(screen.getByRole('radio', { name }))
 const findHeading = (name) => screen.findByRole('heading', { name })
 
 /** Every write stays queued unless `routes` answers it. */

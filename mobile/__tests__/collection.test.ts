@@ -1,6 +1,7 @@
 import { waitFor } from '@testing-library/react-native'
 
 import { signIn } from '@/__tests__/support/session'
+import { waitForEmptyQueue } from '@/__tests__/support/writeQueue'
 import { ApiError, createNetworkError } from '@/services/ApiError'
 import { createCollection } from '@/stores/collection'
 import { useQueuedWrites } from '@/stores/writeQueue'
@@ -18,8 +19,6 @@ const notes = createCollection({
   describe: ({ text }) => text,
 })
 const note = { id: 'note-1', text: 'original' }
-
-const waitForEmptyQueue = () => waitFor(() => expect(useQueuedWrites.getState()).toEqual([]))
 
 beforeEach(async () => {
   Object.values(api).forEach((mock) => mock.mockReset())

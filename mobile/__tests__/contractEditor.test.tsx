@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native'
 
+import { pressButton, selectChoice } from '@/__tests__/support/actions'
 import {
   CONTRACT_ID,
   CONTRACT_ROUTE,
@@ -13,8 +14,8 @@ import { socketServer } from '@/__tests__/support/fakeSocket'
 import { createErrorReply } from '@/__tests__/support/mockApi'
 import { openScreen, renderApp } from '@/__tests__/support/renderApp'
 import { signIn } from '@/__tests__/support/session'
+import { waitForEmptyQueue } from '@/__tests__/support/writeQueue'
 import { navigationRef } from '@/navigation/stack'
-import { useQueuedWrites } from '@/stores/writeQueue'
 
 // Records each render of a field's control, of a section's card, and of the screen's frame.
 const mockRenders = []
@@ -59,10 +60,8 @@ const LATER_HANDOVER = {
   balanceCents: 1_200_000,
 }
 
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }))
 const openSection = (title) => pressButton(new RegExp(`^${title}`))
 const broadcast = (event, body) => act(async () => socketServer.broadcast(event, body))
-const waitForEmptyQueue = () => waitFor(() => expect(useQueuedWrites.getState()).toEqual([]))
 const listSentValues = () => listSentEdits().map(({ fieldKey, value }) => [fieldKey, value])
 
 const openEditor = async (overrides, fieldKey) => {
@@ -181,7 +180,7 @@ describe('offline', () => {
     await openEditor({ missingFieldKeys: ['condition.hasKnownDefects'] })
     await act(async () => socketServer.setReachable(false))
 
-    await userEvent.press(screen.getByRole('radio', { name: 'Yes' }))
+    await selectChoice('Yes')
 
     expect(screen.getByLabelText('Known defects')).toBeOnTheScreen()
     expect(screen.getByRole('button', { name: 'Next entry' })).toBeOnTheScreen()

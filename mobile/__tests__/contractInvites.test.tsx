@@ -1,7 +1,8 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { addEventListener, getInitialURL } from 'expo-linking'
 import { Share } from 'react-native'
 
+import { pressButton } from '@/__tests__/support/actions'
 import {
   CONTRACT_ID,
   CONTRACT_ROUTE,
@@ -24,7 +25,6 @@ jest.mock('expo-linking', () => ({
 const DRAFT = { status: 'draft', hasGuest: false, allowedActions: ['invite', 'cancel'] }
 const INVITE = { inviteCode: 'AB3DEF', inviteExpiresAt: '2099-01-01T00:00:00Z' }
 
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }))
 const receiveUrl = (url) => act(async () => addEventListener.mock.lastCall[1]({ url }))
 const listBodies = (requests, route) => requests.filter((r) => r.route === route).map((r) => r.body)
 

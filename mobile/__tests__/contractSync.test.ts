@@ -11,12 +11,12 @@ import {
 } from '@/__tests__/support/contracts'
 import { socketServer } from '@/__tests__/support/fakeSocket'
 import { signIn } from '@/__tests__/support/session'
+import { waitForEmptyQueue } from '@/__tests__/support/writeQueue'
 import { configureApi } from '@/services/apiClient'
 import { subscribeToContract, useConnectionStatus } from '@/stores/contractConnection'
 import { editField } from '@/stores/contractEdits'
 import { getContract, refreshContract, storeContract } from '@/stores/contracts'
 import { useSession } from '@/stores/session'
-import { useQueuedWrites } from '@/stores/writeQueue'
 
 const HOUR_MS = 3_600_000
 
@@ -24,7 +24,6 @@ let unsubscribers = []
 
 const listEvents = () => socketServer.requests.map(({ event }) => event)
 const waitForStatus = (status) => waitFor(() => expect(useConnectionStatus.getState()).toBe(status))
-const waitForEmptyQueue = () => waitFor(() => expect(useQueuedWrites.getState()).toEqual([]))
 
 const openContract = async (overrides) => {
   const contract = createContract(overrides)

@@ -1,5 +1,6 @@
 import { fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native'
 
+import { pressButton } from '@/__tests__/support/actions'
 import { createPage, mockApi } from '@/__tests__/support/mockApi'
 import { openScreen, renderApp } from '@/__tests__/support/renderApp'
 import { signIn } from '@/__tests__/support/session'
@@ -18,8 +19,6 @@ const DOCUMENTS = [
   createDocument('1', 'contract', 'Kaufvertrag VW Golf'),
   createDocument('2', 'checkReport', 'Prüfbericht Škoda Octavia'),
 ]
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }))
 
 const openDocuments = async ({ documents = DOCUMENTS, isPremium = true } = {}) => {
   const routes = {

@@ -30,7 +30,7 @@ const enqueueEntry = ({ id }) =>
 const addPhoto = () => addAttachment({ uri: createTemporaryFile() }, 'photo')
 const listStoredPaths = () => [...getDevice().files.storedFiles.keys()]
 const listRoutes = (requests) => requests.map(({ route }) => route)
-const waitForEmptyQueue = () =>
+const flushUntilEmpty = () =>
   waitFor(() => {
     flushQueue()
     expect(useQueuedWrites.getState()).toEqual([])
@@ -72,7 +72,7 @@ describe('attachments', () => {
     expect(sendEntry).not.toHaveBeenCalled()
 
     mockApi({ 'POST /attachments': (fields) => fields })
-    await waitForEmptyQueue()
+    await flushUntilEmpty()
 
     expect(sendEntry).toHaveBeenCalledTimes(1)
   })
@@ -172,7 +172,7 @@ describe('documents', () => {
     await expect(loadDocumentUri(id)).resolves.toContain(id)
 
     const requests = mockApi({ 'POST /documents': (fields) => fields })
-    await waitForEmptyQueue()
+    await flushUntilEmpty()
 
     expect(requests.at(-1).body).toEqual({ ...CONTRACT, id })
   })
@@ -188,7 +188,7 @@ describe('documents', () => {
     mockApi({ 'POST /documents': STORED_CONTRACT })
 
     await saveDocument(CONTRACT, createTemporaryFile())
-    await waitForEmptyQueue()
+    await flushUntilEmpty()
 
     expect(getDocuments()).toEqual([STORED_CONTRACT])
     expect(listStoredPaths()).toEqual([])
@@ -199,7 +199,7 @@ describe('documents', () => {
 
     await deleteDocument(id)
     const requests = mockApi({ [`DELETE /documents/${id}`]: createErrorReply(404, 'Not found') })
-    await waitForEmptyQueue()
+    await flushUntilEmpty()
 
     expect(listRoutes(requests)).toEqual([`DELETE /documents/${id}`])
     expect(listStoredPaths()).toEqual([])

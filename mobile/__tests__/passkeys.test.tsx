@@ -1,5 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 
+import { pressButton } from '@/__tests__/support/actions'
 import { CREDENTIAL } from '@/__tests__/support/fakes/passkeys'
 import { createErrorReply, createPage, mockApi } from '@/__tests__/support/mockApi'
 import { openScreen, renderApp } from '@/__tests__/support/renderApp'
@@ -13,8 +14,6 @@ const PASSKEY = {
   createdAt: '2027-01-05T10:00:00Z',
   lastUsedAt: null,
 }
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }))
 
 const openPasskeys = async (routes) => {
   const requests = mockApi({

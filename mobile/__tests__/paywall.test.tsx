@@ -33,7 +33,7 @@ const PREMIUM_STATUS = {
 
 const getStore = () => getDevice().billing.store
 const queryBuyButton = () => screen.queryByRole('button', { name: 'Subscribe to Premium' })
-const pressButton = async (name) =>
+const pressEnabledButton = async (name) =>
   userEvent.press(await screen.findByRole('button', { name, disabled: false }))
 
 /** An accepted receipt changes the status, as on the server. */
@@ -72,7 +72,7 @@ describe('requirePremium', () => {
   test('resolves true once the paywall has closed after a purchase', async () => {
     const onResolve = await openPaywall()
 
-    await pressButton('Subscribe to Premium')
+    await pressEnabledButton('Subscribe to Premium')
 
     await waitFor(() => expect(onResolve).toHaveBeenCalledWith(true, 'Garage'))
   })
@@ -80,7 +80,7 @@ describe('requirePremium', () => {
   test('resolves false when the user goes back', async () => {
     const onResolve = await openPaywall()
 
-    await pressButton('Back')
+    await pressEnabledButton('Back')
 
     await waitFor(() => expect(onResolve).toHaveBeenCalledWith(false, 'Garage'))
   })
@@ -118,7 +118,7 @@ describe('paywall', () => {
   test("attaches the user's ID to the purchase", async () => {
     await openPaywall()
 
-    await pressButton('Subscribe to Premium')
+    await pressEnabledButton('Subscribe to Premium')
 
     expect(getStore().purchase).toHaveBeenCalledWith('premium_yearly', 'user-1')
   })
@@ -127,7 +127,7 @@ describe('paywall', () => {
     getStore().purchase.mockReturnValue(new Promise(() => {}))
     await openPaywall()
 
-    await pressButton('Subscribe to Premium')
+    await pressEnabledButton('Subscribe to Premium')
 
     expect(queryBuyButton()).toBeDisabled()
   })
@@ -136,7 +136,7 @@ describe('paywall', () => {
     getStore().purchase.mockRejectedValue(new Error('Billing unavailable'))
     await openPaywall()
 
-    await pressButton('Subscribe to Premium')
+    await pressEnabledButton('Subscribe to Premium')
 
     expect(await screen.findByText(/The store declined the purchase/)).toBeOnTheScreen()
     expect(queryBuyButton()).toBeEnabled()
@@ -145,7 +145,7 @@ describe('paywall', () => {
   test("shows the server's refusal of a receipt", async () => {
     await openPaywall({ 'POST /billing/receipts': createErrorReply(409, 'Another account.') })
 
-    await pressButton('Subscribe to Premium')
+    await pressEnabledButton('Subscribe to Premium')
 
     expect(await screen.findByText('Another account.')).toBeOnTheScreen()
   })
@@ -154,7 +154,7 @@ describe('paywall', () => {
     getStore().purchase.mockResolvedValue({ state: 'cancelled' })
     await openPaywall()
 
-    await pressButton('Subscribe to Premium')
+    await pressEnabledButton('Subscribe to Premium')
 
     expect(await screen.findByText(/You were not charged/)).toBeOnTheScreen()
   })
@@ -162,7 +162,7 @@ describe('paywall', () => {
   test('continues the action when a pending purchase completes', async () => {
     getStore().purchase.mockResolvedValue({ state: 'pending' })
     const onResolve = await openPaywall()
-    await pressButton('Subscribe to Premium')
+    await pressEnabledButton('Subscribe to Premium')
     await screen.findByText(/waiting for payment or approval/)
     getStore().listUnfinishedPurchases.mockResolvedValue([STORE_PURCHASE])
 
@@ -174,7 +174,7 @@ describe('paywall', () => {
   test('offers no second purchase while the first is unconfirmed', async () => {
     await openPaywall({ 'POST /billing/receipts': NETWORK_FAILURE })
 
-    await pressButton('Subscribe to Premium')
+    await pressEnabledButton('Subscribe to Premium')
 
     expect(await screen.findByText(/The store has your purchase/)).toBeOnTheScreen()
     expect(queryBuyButton()).toBeNull()
@@ -184,7 +184,7 @@ describe('paywall', () => {
     getStore().listOwnedPurchases.mockResolvedValue([STORE_PURCHASE])
     const onResolve = await openPaywall()
 
-    await pressButton('Restore purchases')
+    await pressEnabledButton('Restore purchases')
 
     await waitFor(() => expect(onResolve).toHaveBeenCalledWith(true, 'Garage'))
   })
@@ -192,7 +192,7 @@ describe('paywall', () => {
   test('says when there is nothing to restore', async () => {
     await openPaywall()
 
-    await pressButton('Restore purchases')
+    await pressEnabledButton('Restore purchases')
 
     expect(await screen.findByText(/has no active subscription/)).toBeOnTheScreen()
   })
@@ -208,7 +208,7 @@ describe('paywall', () => {
     getStore().getProduct.mockRejectedValueOnce(new Error('Service disconnected'))
     await openPaywall()
 
-    await pressButton('Try again')
+    await pressEnabledButton('Try again')
 
     await waitFor(() => expect(queryBuyButton()).toBeEnabled())
   })
@@ -255,7 +255,7 @@ describe('subscription section', () => {
     await startApp({ 'GET /billing/status': { ...PREMIUM_STATUS, store: 'playStore' } })
     await openScreen('Settings')
 
-    await pressButton(/Manage subscription/)
+    await pressEnabledButton(/Manage subscription/)
 
     expect(openURL).toHaveBeenCalledWith('https://play.google.com/store/account/subscriptions')
   })

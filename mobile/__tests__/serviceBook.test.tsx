@@ -1,5 +1,6 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native'
 
+import { pressButton, selectChoice } from '@/__tests__/support/actions'
 import { createErrorReply, createPage, mockApi } from '@/__tests__/support/mockApi'
 import { openScreen, renderApp } from '@/__tests__/support/renderApp'
 import { createEntry, GOLF, SUMMARY, TRANSFER } from '@/__tests__/support/serviceBook'
@@ -23,9 +24,6 @@ const openApp = async (name, params, { routes = {}, isPremium = true } = {}) => 
   await openScreen(name, params)
   return (route) => requests.filter((request) => request.route === route).map(({ body }) => body)
 }
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }))
-const choose = (name) => userEvent.press(screen.getByRole('radio', { name }))
 
 const fillEntry = async (date, mileage) => {
   await pressButton(/^Date/)
@@ -164,7 +162,7 @@ describe('sending a history', () => {
 
   test('shows the created code', async () => {
     await openApp('SendHistory', { vehicleId: GOLF.id }, { routes })
-    await choose('Include')
+    await selectChoice('Include')
 
     await pressButton('Create code')
 
@@ -174,7 +172,7 @@ describe('sending a history', () => {
   test("asks for the vehicle after a buyer's link and sends to that code", async () => {
     const listBodies = await openApp('SendHistory', { transferCode: 'WXYZ6789' }, { routes })
     await pressButton(/VW Golf/)
-    await choose('Leave out')
+    await selectChoice('Leave out')
 
     await pressButton('Send to buyer')
 
@@ -186,7 +184,7 @@ describe('sending a history', () => {
   test('needs no code for the buyer of a contract', async () => {
     const params = { vehicleId: GOLF.id, contractId: 'contract-1' }
     const listBodies = await openApp('SendHistory', params, { routes })
-    await choose('Include')
+    await selectChoice('Include')
 
     await pressButton('Send to buyer')
 
@@ -214,7 +212,7 @@ describe('receiving a history', () => {
     const routes = { 'POST /transfers/preview': preview }
     const listBodies = await openApp('RedeemTransfer', params, { routes })
     await screen.findByText(/already in your garage/)
-    await choose(choice)
+    await selectChoice(choice)
 
     await pressButton('Add to garage')
 

@@ -1,12 +1,13 @@
-import { act, cleanup, screen, userEvent, waitFor } from '@testing-library/react-native'
+import { act, cleanup, screen, userEvent } from '@testing-library/react-native'
 import { openURL } from 'expo-linking'
 import Toast from 'react-native-toast-message'
 
+import { selectChoice } from '@/__tests__/support/actions'
 import { mockApi } from '@/__tests__/support/mockApi'
 import { openScreen, renderApp } from '@/__tests__/support/renderApp'
 import { createUser, signIn } from '@/__tests__/support/session'
+import { waitForEmptyQueue } from '@/__tests__/support/writeQueue'
 import { continueAsGuest, refreshUser, useSession } from '@/stores/session'
-import { useQueuedWrites } from '@/stores/writeQueue'
 
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openURL: jest.fn() }))
 jest.mock('@/config/env', () => ({ env: { imprintUrl: 'https://example.org/impressum' } }))
@@ -21,12 +22,10 @@ const restartApp = async () => {
   await openSettings()
 }
 
-const pressButton = async (name) =>
+const pressLastButton = async (name) =>
   userEvent.press((await screen.findAllByRole('button', { name })).at(-1))
 
-const selectGerman = () => userEvent.press(screen.getByRole('radio', { name: 'Deutsch' }))
-
-const waitForEmptyQueue = () => waitFor(() => expect(useQueuedWrites.getState()).toEqual([]))
+const selectGerman = () => selectChoice('Deutsch')
 
 // A visible toast has a timer that would outlive the test.
 afterEach(() => act(() => Toast.hide()))
@@ -101,7 +100,7 @@ describe('legal links', () => {
   })
 
   test('a configured link opens its address', async () => {
-    await pressButton(/^Imprint/)
+    await pressLastButton(/^Imprint/)
 
     expect(openURL).toHaveBeenCalledWith('https://example.org/impressum')
   })
@@ -117,9 +116,9 @@ describe('sign-out', () => {
     await signIn()
     await openSettings()
 
-    await pressButton('Sign out')
+    await pressLastButton('Sign out')
     await screen.findByText('Sign out?')
-    await pressButton('Sign out')
+    await pressLastButton('Sign out')
 
     expect(await screen.findByRole('button', { name: 'Send code' })).toBeOnTheScreen()
   })
@@ -130,7 +129,7 @@ describe('sign-out', () => {
     await openSettings()
     await selectGerman()
 
-    await pressButton('Abmelden')
+    await pressLastButton('Abmelden')
 
     expect(await screen.findByText(/^1 Änderung liegt nur auf diesem Handy/)).toBeOnTheScreen()
   })
@@ -140,7 +139,7 @@ describe('account deletion', () => {
   const openDeletion = async (userOverrides) => {
     await signIn(userOverrides)
     await openSettings()
-    await pressButton('Delete account')
+    await pressLastButton('Delete account')
     await screen.findByText('What you lose')
   }
 
@@ -156,8 +155,8 @@ describe('account deletion', () => {
     const requests = mockApi({ 'DELETE /account': null })
     await openDeletion()
 
-    await pressButton('Delete account')
-    await pressButton('Cancel')
+    await pressLastButton('Delete account')
+    await pressLastButton('Cancel')
 
     expect(requests.map(({ route }) => route)).not.toContain('DELETE /account')
   })
@@ -166,8 +165,8 @@ describe('account deletion', () => {
     mockApi({ 'DELETE /account': null })
     await openDeletion()
 
-    await pressButton('Delete account')
-    await pressButton('Delete for good')
+    await pressLastButton('Delete account')
+    await pressLastButton('Delete for good')
 
     expect(await screen.findByRole('button', { name: 'Send code' })).toBeOnTheScreen()
   })
@@ -176,8 +175,8 @@ describe('account deletion', () => {
     mockApi({})
     await openDeletion()
 
-    await pressButton('Delete account')
-    await pressButton('Delete for good')
+    await pressLastButton('Delete account')
+    await pressLastButton('Delete for good')
 
     expect(await screen.findByText(/connection/)).toBeOnTheScreen()
     expect(useSession.getState().status).toBe('signedIn')

@@ -1,7 +1,8 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native'
+import { act, screen, waitFor } from '@testing-library/react-native'
 import { State } from 'react-native-gesture-handler'
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 
+import { pressButton } from '@/__tests__/support/actions'
 import {
   CONTRACT_ID,
   CONTRACT_ROUTE,
@@ -70,8 +71,6 @@ const openSigningScreen = async (name, contractOverrides = {}, routes = {}) => {
   await openScreen(name, { contractId: CONTRACT_ID, stage: 'purchase' })
   return api
 }
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }))
 
 const drawLine = (length) =>
   act(() =>
