@@ -1,6 +1,6 @@
-import { colorsByScheme } from '@/config/theme'
+import { PDF_COLORS } from '@/pdf/page'
 
-const { accent, border, textSecondary, tones } = colorsByScheme.light
+const { accent, border, textSecondary, tones } = PDF_COLORS
 
 export const CHECK_REPORT_STYLES = `
   .kicker { margin-bottom: 4pt; color: ${accent}; font-weight: bold; }

@@ -2,6 +2,7 @@
 import type { PdfContent } from '@/pdf/createPdf'
 import { html, renderMultiline } from '@/pdf/html'
 import type { Html } from '@/pdf/html'
+import { PDF_COLORS } from '@/pdf/page'
 import type { Schemas } from '@/services/apiTypes'
 import type { ContractContent } from '@/services/contractTypes'
 import { buildSignaturePath, buildViewBox, STROKE_WIDTH } from '@/utils/signature'
@@ -9,33 +10,33 @@ import { buildSignaturePath, buildViewBox, STROKE_WIDTH } from '@/utils/signatur
 type Block = Schemas['ContentBlock']
 
 const STYLES = `
-  header { padding-bottom: 10pt; border-bottom: 1.5pt solid #1c1917; text-align: center; }
+  header { padding-bottom: 10pt; border-bottom: 1.5pt solid ${PDF_COLORS.text}; text-align: center; }
   h1, h2, .name { font-family: 'Times New Roman', 'Liberation Serif', 'Noto Serif', serif; }
   h1 { font-size: 26pt; letter-spacing: 0.5pt; }
   h2 { margin: 15pt 0 5pt; font-size: 13pt; }
   header p { margin: 0; }
   .subtitle { font-size: 11pt; }
   .small { font-size: 8pt; }
-  .draft { margin-top: 10pt; padding: 5pt; border: 1pt dashed #8a4b00; color: #8a4b00; text-align: center; }
+  .draft { margin-top: 10pt; padding: 5pt; border: 1pt dashed ${PDF_COLORS.tones.notice.text}; color: ${PDF_COLORS.tones.notice.text}; text-align: center; }
   .columns { display: flex; justify-content: space-between; margin-top: 12pt; }
   .columns > div { width: 48.5%; }
-  .party { padding: 8pt 10pt; border: 0.5pt solid #8c8680; }
+  .party { padding: 8pt 10pt; border: 0.5pt solid ${PDF_COLORS.inputBorder}; }
   .party .row { padding: 1pt 0; border: 0; font-size: 9pt; }
   .party .label { width: 38%; }
   .role { font-size: 8pt; letter-spacing: 1pt; text-transform: uppercase; }
   .name { min-height: 18pt; margin-bottom: 3pt; font-size: 13pt; font-weight: bold; }
-  .row { display: flex; padding: 2.5pt 0; border-bottom: 0.5pt solid #e2dfdb; }
+  .row { display: flex; padding: 2.5pt 0; border-bottom: 0.5pt solid ${PDF_COLORS.border}; }
   .label { flex: none; width: 47%; padding-right: 8pt; }
   .value { flex: 1; font-weight: bold; }
   .party .value { font-weight: normal; }
-  .blank { display: block; height: 18pt; border-bottom: 0.5pt solid #1c1917; }
-  .note { padding: 2.5pt 0; border-bottom: 0.5pt solid #e2dfdb; }
+  .blank { display: block; height: 18pt; border-bottom: 0.5pt solid ${PDF_COLORS.text}; }
+  .note { padding: 2.5pt 0; border-bottom: 0.5pt solid ${PDF_COLORS.border}; }
   .note .secondary { break-after: avoid; page-break-after: avoid; }
   .clause { margin: 6pt 0 5pt; text-align: justify; }
   .numbered { position: relative; padding-left: 20pt; }
   .numbered span { position: absolute; left: 0; }
   .closing { padding-top: 14pt; }
-  .signature { height: 64pt; border-bottom: 0.75pt solid #1c1917; margin-bottom: 3pt; }
+  .signature { height: 64pt; border-bottom: 0.75pt solid ${PDF_COLORS.text}; margin-bottom: 3pt; }
   .signature svg { display: block; width: 100%; height: 62pt; }
   .hash { margin-top: 14pt; }
 `

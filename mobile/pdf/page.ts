@@ -1,3 +1,4 @@
+import { colorsByScheme } from '@/config/theme'
 import type { Html } from '@/pdf/html'
 
 /** A4, in points. */
@@ -6,12 +7,15 @@ export const PAGE_SIZE = { width: 595, height: 842 }
 /** In points. The left margin leaves room for punch holes, the bottom one for the footer. */
 export const PAGE_MARGINS = { top: 48, right: 48, bottom: 64, left: 62 }
 
+/** Paper is white, whichever colour scheme the app shows. */
+export const PDF_COLORS = colorsByScheme.light
+
 const BASE_STYLES = `
   * { box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
   html { -webkit-text-size-adjust: none; text-size-adjust: none; }
   body {
     margin: 0;
-    color: #1c1917;
+    color: ${PDF_COLORS.text};
     font: 10pt/1.4 'Helvetica Neue', Roboto, 'Liberation Sans', Arial, sans-serif;
     overflow-wrap: anywhere;
     orphans: 2;
@@ -25,7 +29,7 @@ const BASE_STYLES = `
   table { width: 100%; border-collapse: collapse; }
   th, td { padding: 0; text-align: left; vertical-align: top; }
   img, svg { max-width: 100%; break-inside: avoid; page-break-inside: avoid; }
-  .secondary { color: #57534e; }
+  .secondary { color: ${PDF_COLORS.textSecondary}; }
   .keep-together { break-inside: avoid; page-break-inside: avoid; }
   .new-page { break-before: page; page-break-before: always; }
 `

@@ -3,6 +3,7 @@ import type { PdfAppendix } from '@/pdf/appendix'
 import type { PdfContent } from '@/pdf/createPdf'
 import { html, renderMultiline } from '@/pdf/html'
 import type { Html } from '@/pdf/html'
+import { PDF_COLORS } from '@/pdf/page'
 import { renderMileageChart } from '@/pdf/serviceHistoryChart'
 import type { Attachment } from '@/services/attachmentService'
 import type { ServiceEntry } from '@/services/serviceEntryService'
@@ -47,21 +48,21 @@ const MAX_UNBROKEN_LENGTH = 600
 const MAX_UNBROKEN_FILE_COUNT = 4
 
 const STYLES = `
-  h1 { color: #c2410c; }
+  h1 { color: ${PDF_COLORS.accent}; }
   .vehicle-name { margin-bottom: 10pt; font-size: 13pt; font-weight: bold; }
-  .facts { display: flex; flex-wrap: wrap; padding: 8pt 10pt 2pt; border-radius: 5pt; background: #f5f5f4; }
+  .facts { display: flex; flex-wrap: wrap; padding: 8pt 10pt 2pt; border-radius: 5pt; background: ${PDF_COLORS.background}; }
   .fact { width: 33.3%; margin-bottom: 6pt; }
   .fact span { display: block; font-size: 8pt; }
   .notice { margin-top: 8pt; font-size: 9pt; }
   .entries { table-layout: fixed; }
-  .entries th { padding-bottom: 4pt; color: #57534e; font-size: 8pt; font-weight: normal; }
-  .entries td { padding: 7pt 0; border-top: 0.5pt solid #d6d3d1; }
+  .entries th { padding-bottom: 4pt; color: ${PDF_COLORS.textSecondary}; font-size: 8pt; font-weight: normal; }
+  .entries td { padding: 7pt 0; border-top: 0.5pt solid ${PDF_COLORS.border}; }
   .entries .reading { width: 19%; }
   .entries .cost { width: 17%; text-align: right; }
   .entries p { margin: 2pt 0 0; font-size: 9pt; }
   .entries img { margin: 5pt 1.5% 0 0; border-radius: 3pt; vertical-align: top; }
-  .warning { color: #8a4b00; }
-  .receipt img { border: 0.5pt solid #d6d3d1; }
+  .warning { color: ${PDF_COLORS.tones.notice.text}; }
+  .receipt img { border: 0.5pt solid ${PDF_COLORS.border}; }
 `
 
 const formatDay = (date: CalendarDate): string => formatDate(date, 'numeric', 'de')

@@ -1,5 +1,6 @@
 import { html } from '@/pdf/html'
 import type { Html } from '@/pdf/html'
+import { PDF_COLORS } from '@/pdf/page'
 import { formatDate, formatDistance } from '@/utils/format'
 import type { MileageReading } from '@/utils/mileage'
 import { buildMileageChart } from '@/utils/mileageChart'
@@ -10,7 +11,7 @@ const VIEW_BOX = '0 0 485 136'
 const DATE_BASELINE = PLOT.height + 14
 
 const renderGridLine = (y: number, mileageKm: number): Html =>
-  html`<path d="M0 ${y}H${PLOT.width}" stroke="#d6d3d1" stroke-width="0.5" />
+  html`<path d="M0 ${y}H${PLOT.width}" stroke="${PDF_COLORS.border}" stroke-width="0.5" />
     <text x="-6" y="${y + 3}" text-anchor="end">${formatDistance(mileageKm, 'de')}</text>`
 
 /** Prints nothing unless the readings span at least two days. */
@@ -22,13 +23,13 @@ export const renderMileageChart = (readings: MileageReading[]): Html => {
   const positions = chart.points.map(({ y }) => y)
 
   return html`<h2>Kilometerverlauf</h2>
-    <svg viewBox="${VIEW_BOX}" width="100%" font-size="8.5" fill="#57534e">
+    <svg viewBox="${VIEW_BOX}" width="100%" font-size="8.5" fill="${PDF_COLORS.textSecondary}">
       <g transform="translate(${PLOT.left} ${PLOT.top})">
-        <path d="${chart.areaPath}" fill="#feeee4" />
+        <path d="${chart.areaPath}" fill="${PDF_COLORS.tones.accent.fill}" />
         ${renderGridLine(Math.min(...positions), chart.highestKm)}
         ${renderGridLine(Math.max(...positions), chart.lowestKm)}
-        <path d="${chart.linePath}" fill="none" stroke="#c2410c" stroke-width="1.5" />
-        ${chart.points.map(({ x, y }) => html`<circle cx="${x}" cy="${y}" r="2" fill="#c2410c" />`)}
+        <path d="${chart.linePath}" fill="none" stroke="${PDF_COLORS.accent}" stroke-width="1.5" />
+        ${chart.points.map(({ x, y }) => html`<circle cx="${x}" cy="${y}" r="2" fill="${PDF_COLORS.accent}" />`)}
         <text y="${DATE_BASELINE}">${formatDate(chart.firstDate, 'numeric', 'de')}</text>
         <text x="${PLOT.width}" y="${DATE_BASELINE}" text-anchor="end">
           ${formatDate(chart.lastDate, 'numeric', 'de')}
