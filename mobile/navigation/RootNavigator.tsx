@@ -1,7 +1,7 @@
 import { useReducedMotion } from 'react-native-reanimated'
 
 import { useIncomingLinks } from '@/hooks/useIncomingLinks'
-import { billingScreens } from '@/navigation/billingScreens'
+import { accountScreens } from '@/navigation/accountScreens'
 import { checkScreens } from '@/navigation/checkScreens'
 import { contractScreens } from '@/navigation/contractScreens'
 import { documentScreens } from '@/navigation/documentScreens'
@@ -13,8 +13,6 @@ import { Stack } from '@/navigation/stack'
 import TabNavigator from '@/navigation/TabNavigator'
 import VerifyCodeScreen from '@/screens/auth/VerifyCodeScreen'
 import WelcomeScreen from '@/screens/auth/WelcomeScreen'
-import DeleteAccountScreen from '@/screens/settings/DeleteAccountScreen'
-import PendingWritesScreen from '@/screens/sync/PendingWritesScreen'
 import { useSession } from '@/stores/session'
 
 /** A session change removes screens, which returns a guest to the tab where they signed in. */
@@ -38,9 +36,7 @@ const RootNavigator = () => {
       {status === 'guest' && <Stack.Screen name="SignIn" component={WelcomeScreen} />}
       {status === 'signedIn' ? (
         <>
-          <Stack.Screen name="PendingWrites" component={PendingWritesScreen} />
-          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
-          {billingScreens}
+          {accountScreens}
           {checkScreens}
           {contractScreens}
           {documentScreens}

@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native'
 import type { NativeStackScreenProps } from '@react-navigation/native-stack'
 
-import type { BillingParamList } from '@/navigation/billingScreens'
+import type { AccountParamList } from '@/navigation/accountScreens'
 import type { CheckParamList } from '@/navigation/checkScreens'
 import type { ContractParamList } from '@/navigation/contractScreens'
 import type { DocumentParamList } from '@/navigation/documentScreens'
@@ -23,9 +23,7 @@ export type RootStackParamList = {
   SignIn: undefined
   VerifyCode: { email: string }
   Tabs: NavigatorScreenParams<TabParamList> | undefined
-  PendingWrites: undefined
-  DeleteAccount: undefined
-} & BillingParamList &
+} & AccountParamList &
   CheckParamList &
   ContractParamList &
   DocumentParamList &
