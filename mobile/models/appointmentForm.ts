@@ -1,11 +1,11 @@
 import { z } from 'zod'
 
 import i18n from '@/lang/i18n'
-import { MAX_MULTI_LINE_LENGTH, optionalText } from '@/models/fields'
+import { createOptionalText, MAX_MULTI_LINE_LENGTH } from '@/models/fields'
 import type { Appointment, AppointmentType } from '@/services/appointmentService'
 import { SUGGESTED_INTERVAL_MONTHS } from '@/utils/appointments'
 
-export const DEFAULT_REMIND_DAYS_BEFORE = 7
+const DEFAULT_REMIND_DAYS_BEFORE = 7
 
 const selection = z.string().min(1, { error: () => i18n.t('common.validation.required') })
 
@@ -27,7 +27,7 @@ export const appointmentSchema = z
     dueDate: selection,
     remindDaysBefore: remindDaysBefore.nullable(),
     repeatIntervalMonths: createInteger(1, 120, () => i18n.t('calendar.repeat.invalid')).nullable(),
-    note: optionalText(MAX_MULTI_LINE_LENGTH),
+    note: createOptionalText(MAX_MULTI_LINE_LENGTH),
   })
   .transform((values) => ({
     ...values,

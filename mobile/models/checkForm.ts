@@ -4,10 +4,10 @@ import i18n from '@/lang/i18n'
 import {
   allowBlank,
   amount,
+  createOptionalText,
+  createRequiredText,
   MAX_SINGLE_LINE_LENGTH,
   mileage,
-  optionalText,
-  requiredText,
 } from '@/models/fields'
 import { vehicleSchema } from '@/models/vehicleForm'
 import type { Check } from '@/services/checkService'
@@ -39,17 +39,17 @@ const registrationMonth = z
 
 export const checkSchema = z
   .object({
-    make: requiredText(MAX_NAME_LENGTH),
-    model: requiredText(MAX_NAME_LENGTH),
+    make: createRequiredText(MAX_NAME_LENGTH),
+    model: createRequiredText(MAX_NAME_LENGTH),
     drivetrain: z.custom<Check['drivetrain']>(),
     gearbox: z.custom<Check['gearbox']>(),
     date: z.string(),
-    location: optionalText(),
+    location: createOptionalText(),
     askingPriceCents: allowBlank(amount),
     mileageKm: allowBlank(mileage),
     firstRegistrationMonth: allowBlank(registrationMonth),
     vin: vehicleSchema.shape.vin,
-    sellerContact: optionalText(),
+    sellerContact: createOptionalText(),
   })
   .transform((setup) => {
     const year = setup.firstRegistrationMonth?.slice(0, 4)

@@ -17,10 +17,10 @@ const createText = (maxLength: number) =>
 
 const REQUIRED = { error: () => i18n.t('common.validation.required') }
 
-export const requiredText = (maxLength = MAX_SINGLE_LINE_LENGTH) =>
+export const createRequiredText = (maxLength = MAX_SINGLE_LINE_LENGTH) =>
   createText(maxLength).min(1, REQUIRED)
 
-export const optionalText = (maxLength = MAX_SINGLE_LINE_LENGTH) =>
+export const createOptionalText = (maxLength = MAX_SINGLE_LINE_LENGTH) =>
   createText(maxLength).transform((text) => text || null)
 
 export const mileage = z

@@ -3,10 +3,10 @@ import { z } from 'zod'
 import {
   allowBlank,
   amount,
+  createOptionalText,
+  createRequiredText,
   MAX_MULTI_LINE_LENGTH,
   mileage,
-  optionalText,
-  requiredText,
 } from '@/models/fields'
 import type { Attachment } from '@/services/attachmentService'
 import type { ServiceEntry } from '@/services/serviceEntryService'
@@ -18,8 +18,8 @@ export const MAX_ATTACHMENT_COUNT = 20
 export const serviceEntrySchema = z.object({
   date: z.string(),
   mileageKm: mileage,
-  description: requiredText(MAX_MULTI_LINE_LENGTH),
-  workshop: optionalText(),
+  description: createRequiredText(MAX_MULTI_LINE_LENGTH),
+  workshop: createOptionalText(),
   costCents: allowBlank(amount),
   attachments: z.custom<Attachment[]>(),
 })

@@ -1,7 +1,7 @@
 import { z } from 'zod'
 
 import i18n from '@/lang/i18n'
-import { allowBlank, mileage, optionalText, requiredText } from '@/models/fields'
+import { allowBlank, createOptionalText, createRequiredText, mileage } from '@/models/fields'
 import type { Vehicle, VehicleColor } from '@/services/vehicleService'
 import type { CalendarDate } from '@/utils/dates'
 import { formatInteger } from '@/utils/format'
@@ -40,15 +40,15 @@ const tsn = code
   .transform((value) => value.slice(0, 3))
 
 export const vehicleSchema = z.object({
-  make: requiredText(),
-  model: requiredText(),
+  make: createRequiredText(),
+  model: createRequiredText(),
   mileageKm: mileage,
-  plate: optionalText(MAX_PLATE_LENGTH),
+  plate: createOptionalText(MAX_PLATE_LENGTH),
   firstRegistration: z.custom<CalendarDate | null>(),
   vin: allowBlank(vin),
   hsn: allowBlank(hsn),
   tsn: allowBlank(tsn),
-  nickname: optionalText(),
+  nickname: createOptionalText(),
   color: z.custom<VehicleColor | null>(),
 })
 

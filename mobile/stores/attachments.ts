@@ -18,7 +18,7 @@ import {
   storeUserFile,
 } from '@/stores/userFiles'
 import { defineWriteType, discardWrites, useQueuedWrites } from '@/stores/writeQueue'
-import { truncateText } from '@/utils/fileName'
+import { truncateText } from '@/utils/text'
 
 const MAX_IMAGE_MEGABYTES = 2
 const MAX_PDF_MEGABYTES = 10

@@ -19,8 +19,9 @@ import {
   storeUserFile,
 } from '@/stores/userFiles'
 import { discardWrites, useQueuedWrites } from '@/stores/writeQueue'
-import { buildPdfFileName, truncateText } from '@/utils/fileName'
+import { buildPdfFileName } from '@/utils/fileName'
 import { formatDate } from '@/utils/format'
+import { truncateText } from '@/utils/text'
 
 const MAX_DOCUMENT_MEGABYTES = 100
 

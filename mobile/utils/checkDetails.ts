@@ -1,8 +1,8 @@
 import i18n, { getLocale } from '@/lang/i18n'
 import type { Locale } from '@/services/apiTypes'
 import type { Check } from '@/services/checkService'
-import { truncateText } from '@/utils/fileName'
 import { formatDate, formatDistance, formatShortAmount, joinDetails } from '@/utils/format'
+import { ellipsizeText } from '@/utils/text'
 
 export interface CheckDetail {
   label: string
@@ -14,11 +14,8 @@ export const formatRegistrationMonth = (month: string): string =>
   month.split('-').reverse().join('/')
 
 /** Returns `note` as one line, which ends in an ellipsis if it exceeds `maxLength`. */
-export const abridgeNote = (note: string | null, maxLength: number): string => {
-  const line = (note ?? '').replace(/\s+/g, ' ').trim()
-  const truncatedLine = truncateText(line, maxLength)
-  return truncatedLine === line ? line : `${truncatedLine}…`
-}
+export const abridgeNote = (note: string | null, maxLength: number): string =>
+  ellipsizeText((note ?? '').replace(/\s+/g, ' ').trim(), maxLength)
 
 export const formatPriceAndMileage = ({ askingPriceCents, mileageKm }: Check): string =>
   joinDetails(

@@ -1,7 +1,7 @@
 import type { ServiceEntry } from '@/services/serviceEntryService'
-import { truncateText } from '@/utils/fileName'
 import { compareReadings } from '@/utils/mileage'
 import { matchesQuery } from '@/utils/search'
+import { ellipsizeText } from '@/utils/text'
 
 const MAX_TITLE_LENGTH = 60
 const MAX_WORKSHOP_SUGGESTIONS = 3
@@ -17,8 +17,7 @@ export interface HistoryCounts {
 /** The first line of the description, shortened for lists and dialogs. */
 export const getEntryTitle = ({ description }: Pick<ServiceEntry, 'description'>): string => {
   const [firstLine = ''] = description.split(/[\r\n]/, 1)
-  const title = truncateText(firstLine, MAX_TITLE_LENGTH)
-  return title === firstLine ? title : `${title.trimEnd()}…`
+  return ellipsizeText(firstLine, MAX_TITLE_LENGTH)
 }
 
 export const sortNewestFirst = (entries: ServiceEntry[]): ServiceEntry[] =>

@@ -6,8 +6,8 @@ import type { Check } from '@/services/checkService'
 import type { ContractFieldKey, FieldValues } from '@/services/contractTypes'
 import type { Vehicle } from '@/services/vehicleService'
 import { listDefectsInGerman } from '@/utils/checks'
-import { truncateText } from '@/utils/fileName'
 import { formatInteger, formatShortAmount } from '@/utils/format'
+import { truncateText } from '@/utils/text'
 
 const omitBlankValues = (values: Partial<Record<ContractFieldKey, string | null>>): FieldValues =>
   Object.fromEntries(Object.entries(values).filter(([, value]) => value))
