@@ -35,7 +35,7 @@ export const signOnPad = async (page: Page, role: ContractRole, texts: Texts = e
   await pressButton(page, texts.signing.pad.confirm)
 }
 
-export const signAsBoth = async (
+const signAsBoth = async (
   seller: Phone,
   buyer: Phone,
   contractId: string,

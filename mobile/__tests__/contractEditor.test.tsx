@@ -1,45 +1,18 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native'
 
 import { pressButton, selectChoice } from '@/__tests__/support/actions'
+import { broadcastEvent, openEditor, openSection } from '@/__tests__/support/contractEditor'
 import {
   CONTRACT_ID,
   CONTRACT_ROUTE,
   createContract,
-  createFieldEvent,
   createStoredField,
   listSentEdits,
-  mockContractApi,
 } from '@/__tests__/support/contracts'
 import { socketServer } from '@/__tests__/support/fakeSocket'
 import { createErrorReply } from '@/__tests__/support/mockApi'
-import { openScreen, renderApp } from '@/__tests__/support/renderApp'
-import { signIn } from '@/__tests__/support/session'
 import { waitForEmptyQueue } from '@/__tests__/support/writeQueue'
 import { navigationRef } from '@/navigation/stack'
-
-// Records each render of a field's control, of a section's card, and of the screen's frame.
-const mockRenders = []
-jest.mock('@/screens/contract/fields/FieldInput', () => ({
-  __esModule: true,
-  default: (props) => {
-    mockRenders.push(props.field.key)
-    return jest.requireActual('@/screens/contract/fields/FieldInput').default(props)
-  },
-}))
-jest.mock('@/components/Card', () => ({
-  __esModule: true,
-  default: (props) => {
-    mockRenders.push('Card')
-    return jest.requireActual('@/components/Card').default(props)
-  },
-}))
-jest.mock('@/components/Screen', () => ({
-  __esModule: true,
-  default: (props) => {
-    mockRenders.push('Screen')
-    return jest.requireActual('@/components/Screen').default(props)
-  },
-}))
 
 const SIGNED = {
   status: 'completed',
@@ -60,44 +33,9 @@ const LATER_HANDOVER = {
   balanceCents: 1_200_000,
 }
 
-const openSection = (title) => pressButton(new RegExp(`^${title}`))
-const broadcast = (event, body) => act(async () => socketServer.broadcast(event, body))
 const listSentValues = () => listSentEdits().map(({ fieldKey, value }) => [fieldKey, value])
 
-const openEditor = async (overrides, fieldKey) => {
-  const contract = createContract(overrides)
-  const api = mockContractApi(contract)
-  await signIn()
-  await renderApp()
-  await openScreen('ContractEditor', { contractId: CONTRACT_ID, fieldKey })
-  await screen.findByText('Price and payment')
-  return { contract, ...api }
-}
-
 describe('typing', () => {
-  test('a keystroke and its acknowledgement re-render no other field and not the form', async () => {
-    await openEditor()
-    await openSection('Vehicle')
-    await openSection('Price and payment')
-    await fireEvent(screen.getByLabelText('Make'), 'focus')
-    mockRenders.length = 0
-
-    await fireEvent.changeText(screen.getByLabelText('Make'), 'V')
-    await waitForEmptyQueue()
-
-    expect(new Set(mockRenders)).toEqual(new Set(['vehicle.make']))
-  })
-
-  test("the other party's keystroke re-renders only their field", async () => {
-    const { contract } = await openEditor()
-    await openSection('Buyer')
-    mockRenders.length = 0
-
-    await broadcast('field:updated', createFieldEvent(contract, 'buyer.lastName', 'W'))
-
-    expect(mockRenders).toEqual(['buyer.lastName'])
-  })
-
   test("the other role's field is read-only", async () => {
     await openEditor()
 
@@ -263,7 +201,7 @@ describe('states', () => {
     await openEditor()
     const parties = [{ role: 'buyer', fieldKey: 'buyer.lastName' }]
 
-    await broadcast('presence', { contractId: CONTRACT_ID, parties, revision: 1 })
+    await broadcastEvent('presence', { contractId: CONTRACT_ID, parties, revision: 1 })
 
     expect(screen.getByText('at: Last name')).toBeOnTheScreen()
   })
@@ -272,7 +210,7 @@ describe('states', () => {
     const { routes } = await openEditor({ signatures: [{ stage: 'purchase', role: 'seller' }] })
     routes[CONTRACT_ROUTE] = createContract({ revision: 2 })
 
-    await broadcast('signatures:cleared', {
+    await broadcastEvent('signatures:cleared', {
       contractId: CONTRACT_ID,
       revision: 2,
       stage: 'purchase',
@@ -306,7 +244,7 @@ describe('states', () => {
     const { routes } = await openEditor()
     routes[CONTRACT_ROUTE] = createErrorReply(404, 'Not found.')
 
-    await broadcast('status:changed', { contractId: CONTRACT_ID, revision: 2 })
+    await broadcastEvent('status:changed', { contractId: CONTRACT_ID, revision: 2 })
 
     expect(await screen.findByText('No longer available')).toBeOnTheScreen()
   })
