@@ -49,7 +49,8 @@ async def test_tier_receives_the_status_in_the_table(
     context, owner, guest_client, prepare_request, rule, tier
 ):
     request = await prepare_request(rule)
-    await set_tier(context, owner, tier)
+    if tier != "guest":
+        await set_tier(context, owner, tier)
     client = guest_client if tier == "guest" else owner.client
 
     response = await client.request(**request)
