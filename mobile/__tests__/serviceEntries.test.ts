@@ -33,7 +33,8 @@ test('deleting a vehicle offline drops its entries, their writes and their uploa
   })
   await signIn({ isPremium: true })
   await refreshServiceBook()
-  const receipt = await addAttachment({ uri: createTemporaryFile(), pdfName: 'a.pdf' }, 'receipt')
+  const uri = createTemporaryFile(Buffer.from('%PDF-1.7'))
+  const receipt = await addAttachment({ uri, pdfName: 'a.pdf' }, 'receipt')
   await serviceEntries.createRecord(createEntry({ id: 'entry-2', attachments: [receipt] }))
 
   await vehicles.deleteRecord(GOLF.id)
