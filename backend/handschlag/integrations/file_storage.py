@@ -1,6 +1,7 @@
 """Immutable files under `<root>/<user ID>/<random name>`. A path never contains user text."""
 
 import asyncio
+import os
 import shutil
 from contextlib import suppress
 from pathlib import Path
@@ -18,6 +19,16 @@ async def create_storage_path(root: Path, user_id: UUID) -> str:
     return f"{user_id}/{uuid4().hex}"
 
 
+def sync_to_disk(path: Path) -> None:
+    """Make the file and its directory entry survive a power loss, as its committed row will."""
+    for entry in (path, path.parent):
+        descriptor = os.open(entry, os.O_RDONLY)
+        try:
+            os.fsync(descriptor)
+        finally:
+            os.close(descriptor)
+
+
 async def write_file(root: Path, user_id: UUID, content: BinaryIO) -> str:
     """Write `content` from its start and return the storage path, relative to `root`."""
     storage_path = await create_storage_path(root, user_id)
@@ -25,12 +36,14 @@ async def write_file(root: Path, user_id: UUID, content: BinaryIO) -> str:
     async with aiofiles.open(root / storage_path, "xb") as file:
         while chunk := await asyncio.to_thread(content.read, CHUNK_BYTES):
             await file.write(chunk)
+    await asyncio.to_thread(sync_to_disk, root / storage_path)
     return storage_path
 
 
 async def copy_file(root: Path, user_id: UUID, source_path: str) -> str:
     storage_path = await create_storage_path(root, user_id)
     await asyncio.to_thread(shutil.copyfile, root / source_path, root / storage_path)
+    await asyncio.to_thread(sync_to_disk, root / storage_path)
     return storage_path
 
 
