@@ -45,7 +45,7 @@ async def count_values(context, column):
         return await session.scalar(select(func.count(column)))
 
 
-async def backdate(context, column):
+async def backdate_rows(context, column):
     async with open_transaction(context.engine) as session:
         past_time = get_current_time() - timedelta(days=365)
         await session.execute(update(column.class_).values({column: past_time}))
@@ -82,7 +82,7 @@ async def account(context, create_account):
 
 @pytest.mark.parametrize("expired_column", EXPIRY_COLUMNS, ids=str)
 async def test_only_the_expired_record_is_removed(context, account, expired_column):
-    await backdate(context, expired_column)
+    await backdate_rows(context, expired_column)
 
     await delete_expired_records(context)
 
@@ -92,7 +92,7 @@ async def test_only_the_expired_record_is_removed(context, account, expired_colu
 
 
 async def test_contract_outlives_its_invite(context, account):
-    await backdate(context, Contract.invite_expires_at)
+    await backdate_rows(context, Contract.invite_expires_at)
 
     await delete_expired_records(context)
 
@@ -106,7 +106,7 @@ async def test_schedule_removes_an_unattached_upload_and_keeps_attached_ones(
     await create_entry_with_files(account, await create_vehicle(account))
     expected_files = set(list_stored_files(settings))
     await upload_attachment(account)
-    await backdate(context, Attachment.created_at)
+    await backdate_rows(context, Attachment.created_at)
 
     await run_beat_schedule(settings)
 

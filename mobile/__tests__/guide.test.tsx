@@ -28,7 +28,8 @@ const openGuide = async (routes = { 'GET /articles': createPage(ARTICLES) }) => 
   await renderApp()
 }
 
-const search = async (query) => userEvent.paste(await screen.findByRole('searchbox'), query)
+const typeSearchQuery = async (query) =>
+  userEvent.paste(await screen.findByRole('searchbox'), query)
 
 const getArticleButtons = () => screen.getAllByRole('button', { name: /In short/ })
 
@@ -70,7 +71,7 @@ test('a removed article says that it is gone', async () => {
 test('search lists a match in the title before one in the body', async () => {
   await openGuide()
 
-  await search('evb')
+  await typeSearchQuery('evb')
 
   expect(getArticleButtons()).toHaveLength(2)
   expect(getArticleButtons()[0]).toHaveTextContent(/The eVB number/)
@@ -79,14 +80,14 @@ test('search lists a match in the title before one in the body', async () => {
 test('search finds an umlaut typed as two letters', async () => {
   await openGuide()
 
-  await search('pruefung')
+  await typeSearchQuery('pruefung')
 
   expect(getArticleButtons()[0]).toHaveTextContent(/Inspection/)
 })
 
 test('a search without a match leads back to all articles', async () => {
   await openGuide()
-  await search('bicycle')
+  await typeSearchQuery('bicycle')
 
   await userEvent.press(screen.getByRole('button', { name: 'Show all articles' }))
 

@@ -11,7 +11,7 @@ const send = jest.fn()
 const writeType = defineWriteType({ type: 'test', send, describe: String })
 const refusal = new ApiError(422, { errorCode: 'invalid', message: 'Not valid.' })
 
-const enqueue = (payload, overrides = {}, superseded = []) =>
+const enqueueWrite = (payload, overrides = {}, superseded = []) =>
   writeType.enqueue(
     { partitionKey: 'partition', recordId: payload, payload, ...overrides },
     superseded,
@@ -33,8 +33,8 @@ beforeEach(async () => {
 
 test('a partition keeps its order across a failure', async () => {
   send.mockRejectedValueOnce(createNetworkError())
-  await enqueue('first')
-  await enqueue('second')
+  await enqueueWrite('first')
+  await enqueueWrite('second')
 
   flushQueue()
 
@@ -44,9 +44,9 @@ test('a partition keeps its order across a failure', async () => {
 
 test('a slow write does not delay another partition', async () => {
   const finishUpload = blockNextSend()
-  await enqueue('upload')
+  await enqueueWrite('upload')
 
-  await enqueue('keystroke', { partitionKey: 'other' })
+  await enqueueWrite('keystroke', { partitionKey: 'other' })
 
   await waitForQueue(['upload'])
   finishUpload()
@@ -54,10 +54,10 @@ test('a slow write does not delay another partition', async () => {
 
 test('a later write supersedes a queued one, but not the one in flight', async () => {
   const finishFirst = blockNextSend()
-  await enqueue('J')
-  await enqueue('Jo', {}, useQueuedWrites.getState())
+  await enqueueWrite('J')
+  await enqueueWrite('Jo', {}, useQueuedWrites.getState())
 
-  await enqueue('Jon', {}, useQueuedWrites.getState())
+  await enqueueWrite('Jon', {}, useQueuedWrites.getState())
 
   expect(listQueuedPayloads()).toEqual(['J', 'Jon'])
   finishFirst()
@@ -66,7 +66,7 @@ test('a later write supersedes a queued one, but not the one in flight', async (
 test.each([429, 500, 503])('status %i is retried after a backoff', async (status) => {
   send.mockRejectedValueOnce(new ApiError(status, { errorCode: 'busy', message: 'Busy.' }))
 
-  await enqueue('write')
+  await enqueueWrite('write')
 
   await waitForQueue([])
   expect(send).toHaveBeenCalledTimes(2)
@@ -75,17 +75,17 @@ test.each([429, 500, 503])('status %i is retried after a backoff', async (status
 test("a refused write stays queued with the server's message", async () => {
   send.mockRejectedValueOnce(refusal)
 
-  await enqueue('write')
+  await enqueueWrite('write')
 
   await waitFor(() => expect(useQueuedWrites.getState()[0].refusal?.message).toBe('Not valid.'))
 })
 
 test('a refused create holds back only its dependants', async () => {
   send.mockRejectedValueOnce(refusal)
-  await enqueue('vehicle', { createsRecord: true })
+  await enqueueWrite('vehicle', { createsRecord: true })
 
-  await enqueue('appointment', { dependencyIds: ['vehicle'] })
-  await enqueue('unrelated')
+  await enqueueWrite('appointment', { dependencyIds: ['vehicle'] })
+  await enqueueWrite('unrelated')
 
   await waitForQueue(['vehicle', 'appointment'])
   expect(listSentPayloads()).toEqual(['vehicle', 'unrelated'])
@@ -94,7 +94,7 @@ test('a refused create holds back only its dependants', async () => {
 describe('with a pending write', () => {
   beforeEach(async () => {
     send.mockRejectedValue(createNetworkError())
-    await enqueue('write')
+    await enqueueWrite('write')
   })
 
   test('an expiry keeps it for the same user', async () => {

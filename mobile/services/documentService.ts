@@ -3,7 +3,6 @@ import type { Schemas } from '@/services/apiTypes'
 import { downloadFile, uploadFile } from '@/services/fileTransfer'
 
 export type SavedDocument = Schemas['DocumentResponse']
-export type DocumentKind = SavedDocument['kind']
 
 export const fetchDocuments = (): Promise<SavedDocument[]> => fetchAllPages('/documents')
 

@@ -42,7 +42,7 @@ type Change<T> =
   | { operation: 'update'; record: T; changes: Partial<T> }
   | { operation: 'delete'; record: T }
 
-export const applyChanges = <T extends Identified>(
+const applyChanges = <T extends Identified>(
   cachedRecords: Record<string, T>,
   changes: Change<T>[],
 ): Record<string, T> => {

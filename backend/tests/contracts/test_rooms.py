@@ -22,11 +22,11 @@ REDIS_URL = os.environ.get("TEST_REDIS_URL", "redis://localhost:6379/0")
 async def create_redis_manager():
     channel, managers = f"handschlag-test-{uuid4()}", []
 
-    def create():
+    def create_manager():
         managers.append(socketio.AsyncRedisManager(REDIS_URL, channel=channel))
         return managers[-1]
 
-    yield create
+    yield create_manager
     for manager in managers:
         if manager.server.manager_initialized:
             manager.thread.cancel()

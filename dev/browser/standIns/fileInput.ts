@@ -5,7 +5,7 @@ export const chooseFiles = (accept: string, allowsMultiple: boolean): Promise<Pi
   new Promise((resolve) => {
     const input = document.createElement('input')
     Object.assign(input, { type: 'file', accept, multiple: allowsMultiple, hidden: true })
-    const finish = (): void => {
+    const resolveSelection = (): void => {
       input.remove()
       resolve(
         [...(input.files ?? [])].map((file) => ({
@@ -15,8 +15,8 @@ export const chooseFiles = (accept: string, allowsMultiple: boolean): Promise<Pi
         })),
       )
     }
-    input.addEventListener('change', finish)
-    input.addEventListener('cancel', finish)
+    input.addEventListener('change', resolveSelection)
+    input.addEventListener('cancel', resolveSelection)
     document.body.append(input)
     input.click()
   })

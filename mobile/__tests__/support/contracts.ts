@@ -31,7 +31,7 @@ const FIELDS = [
 ]
 
 /** An excerpt of the server's catalogue. */
-export const CATALOGUE = {
+const CATALOGUE = {
   sections: [...new Set(FIELDS.map(({ section }) => section))],
   fields: FIELDS,
 }

@@ -11,7 +11,7 @@ import { STATUS_APPEARANCE, VERDICT_APPEARANCE } from '@/screens/check/checkAppe
 import ComparedCarSummary from '@/screens/check/ComparedCarSummary'
 import { CarBadge, Cells, CellText, ComparisonRow } from '@/screens/check/ComparisonTable'
 import type { ComparedCar } from '@/screens/check/ComparisonTable'
-import MissingCheck from '@/screens/check/MissingCheck'
+import MissingCheckScreen from '@/screens/check/MissingCheckScreen'
 import StatusChart from '@/screens/check/StatusChart'
 import StatusCountList from '@/screens/check/StatusCountList'
 import { useChecks } from '@/stores/checks'
@@ -37,7 +37,7 @@ const CheckComparisonScreen = ({ navigation, route }: ScreenProps<'CheckComparis
     .map((check, index) => ({ letter: CAR_LETTERS.charAt(index), check, steps: listSteps(check) }))
 
   if (cars.length < MIN_COMPARED_COUNT) {
-    return <MissingCheck />
+    return <MissingCheckScreen />
   }
   const isCompact = cars.length > MAX_WIDE_COLUMN_COUNT
 

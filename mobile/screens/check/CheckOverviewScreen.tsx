@@ -10,7 +10,7 @@ import ListRow from '@/components/ListRow'
 import Screen from '@/components/Screen'
 import type { ScreenProps } from '@/navigation/types'
 import CategorySection from '@/screens/check/CategorySection'
-import MissingCheck from '@/screens/check/MissingCheck'
+import MissingCheckScreen from '@/screens/check/MissingCheckScreen'
 import StatusChart from '@/screens/check/StatusChart'
 import StatusCountList from '@/screens/check/StatusCountList'
 import { useDeleteCheck, useFinishCheck } from '@/screens/check/useCheckActions'
@@ -43,7 +43,7 @@ const CheckOverviewScreen = ({ navigation, route }: ScreenProps<'CheckOverview'>
   const [filter, setFilter] = useState<Filter>('all')
 
   if (!check) {
-    return <MissingCheck />
+    return <MissingCheckScreen />
   }
   const steps = listSteps(check)
   const counts = countStatuses(steps)

@@ -7,7 +7,7 @@ import ListRow from '@/components/ListRow'
 import Screen from '@/components/Screen'
 import SectionHeading from '@/components/SectionHeading'
 import type { ScreenProps } from '@/navigation/types'
-import MissingCheck from '@/screens/check/MissingCheck'
+import MissingCheckScreen from '@/screens/check/MissingCheckScreen'
 import { useCheck } from '@/stores/checks'
 import { getEquipment } from '@/utils/checks'
 
@@ -29,7 +29,7 @@ const CheckPreparationScreen = ({ navigation, route }: ScreenProps<'CheckPrepara
   const check = useCheck(checkId)
 
   if (!check) {
-    return <MissingCheck />
+    return <MissingCheckScreen />
   }
   const { combustionEngine, chargingPort } = getEquipment(check)
 

@@ -10,7 +10,7 @@ import { useRefresh } from '@/hooks/useRefresh'
 import type { ScreenProps } from '@/navigation/types'
 import CategorySection from '@/screens/check/CategorySection'
 import CheckResultFooter from '@/screens/check/CheckResultFooter'
-import MissingCheck from '@/screens/check/MissingCheck'
+import MissingCheckScreen from '@/screens/check/MissingCheckScreen'
 import StepRow from '@/screens/check/StepRow'
 import { useDeleteCheck, useReopenCheck } from '@/screens/check/useCheckActions'
 import VerdictCard from '@/screens/check/VerdictCard'
@@ -48,7 +48,7 @@ const CheckResultScreen = ({ route }: ScreenProps<'CheckResult'>) => {
   useRefresh(refreshDocuments)
 
   if (!check) {
-    return <MissingCheck />
+    return <MissingCheckScreen />
   }
   const steps = listSteps(check)
   const { criticalDefects, otherDefects, notices } = groupFindings(steps)

@@ -10,7 +10,7 @@ import { buildCheckInput, checkSchema } from '@/models/checkForm'
 import type { CheckSetup } from '@/models/checkForm'
 import type { ScreenProps } from '@/navigation/types'
 import CheckSetupFields from '@/screens/check/CheckSetupFields'
-import MissingCheck from '@/screens/check/MissingCheck'
+import MissingCheckScreen from '@/screens/check/MissingCheckScreen'
 import { addCheck, updateCheck, useCheck } from '@/stores/checks'
 
 const CheckSetupScreen = ({ navigation, route }: ScreenProps<'CheckSetup'>) => {
@@ -33,7 +33,7 @@ const CheckSetupScreen = ({ navigation, route }: ScreenProps<'CheckSetup'>) => {
   })
 
   if (route.params && !check) {
-    return <MissingCheck />
+    return <MissingCheckScreen />
   }
   return (
     <Screen

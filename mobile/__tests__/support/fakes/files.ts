@@ -1,7 +1,7 @@
 import { apiClient, getApiConfiguration } from '@/services/apiClient'
 
 /** Every fake keeps its temporary files here, by URI. */
-export const temporaryFiles = new Map()
+const temporaryFiles = new Map()
 let nextFileNumber = 1
 
 export const createTemporaryFile = (bytes = new Uint8Array(1000)) => {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import EmptyState from '@/components/EmptyState'
 import Screen from '@/components/Screen'
 
-const MissingCheck = () => {
+const MissingCheckScreen = () => {
   const { t } = useTranslation()
   const navigation = useNavigation()
 
@@ -24,4 +24,4 @@ const MissingCheck = () => {
   )
 }
 
-export default MissingCheck
+export default MissingCheckScreen
