@@ -18,6 +18,7 @@ from handschlag.realtime.contracts import renew_presence_periodically
 from handschlag.realtime.server import create_socket_server, register_socket_handlers
 from handschlag.routes.body_limit import UPLOAD_LIMIT_MEGABYTES, BodyLimitMiddleware
 from handschlag.routes.error_handlers import register_error_handlers
+from handschlag.routes.no_store import NoStoreMiddleware
 from handschlag.routes.registry import ROUTERS
 from handschlag.schemas.base import ErrorResponse
 from handschlag.settings import Settings
@@ -46,6 +47,7 @@ def create_api() -> FastAPI:
     api.state.upload_limit_megabytes = dict(UPLOAD_LIMIT_MEGABYTES)
     api.add_middleware(BodyLimitMiddleware)
     register_error_handlers(api)
+    api.add_middleware(NoStoreMiddleware)
     for router in ROUTERS:
         api.include_router(router)
     return api

@@ -131,3 +131,11 @@ async def test_sign_out_disconnects_the_open_socket(create_account, connect_sock
 async def test_socket_with_an_invalid_token_is_refused(connect_socket):
     with pytest.raises(socketio.exceptions.ConnectionError):
         await connect_socket("invalid")
+
+
+async def test_account_data_is_not_cacheable(create_account):
+    account = await create_account()
+
+    response = await account.client.get("/account")
+
+    assert response.headers["Cache-Control"] == "no-store"

@@ -41,7 +41,6 @@ def build_file_response(context: AppContext, record: StoredFile, mime: str) -> F
         context.settings.storage_directory / record.storage_path,
         media_type=mime,
         headers={
-            "Cache-Control": "no-store",
             "Content-Disposition": "attachment",
             "X-Content-Type-Options": "nosniff",
         },
