@@ -16,7 +16,7 @@ const VIN = 'WVWZZZ1KZAW123456'
 
 const listItems = async ({ api }: Phone, path: string) => (await (await api.get(path)).json()).items
 
-const choose = (page: Page, question: string, answer: string) =>
+const selectAnswer = (page: Page, question: string, answer: string) =>
   page
     .getByRole('radiogroup', { name: question, exact: true })
     .getByRole('radio', { name: answer, exact: true })
@@ -65,19 +65,19 @@ const startAndJoin = async (
 const fillSellerFields = async (page: Page) => {
   const { sections, labels, choices } = de.contractFields
   await openSection(page, sections.seller)
-  await choose(page, labels.seller.isPrivateSale, choices.yes)
-  await choose(page, labels.seller.isRegisteredKeeper, choices.yes)
+  await selectAnswer(page, labels.seller.isPrivateSale, choices.yes)
+  await selectAnswer(page, labels.seller.isRegisteredKeeper, choices.yes)
   await openSection(page, sections.vehicle)
-  await choose(page, labels.vehicle.isRegistered, choices.yes)
+  await selectAnswer(page, labels.vehicle.isRegistered, choices.yes)
   await typeInto(page, labels.vehicle.registrationCertificateNumber, 'FK482913')
-  await choose(page, labels.vehicle.mileageAccuracy, choices.asShown)
+  await selectAnswer(page, labels.vehicle.mileageAccuracy, choices.asShown)
   await openSection(page, sections.payment)
   await typeInto(page, labels.payment.price, '12.000,-')
   await typeInto(page, `${labels.payment.deposit} (optional)`, '500')
-  await choose(page, labels.payment.method, choices.cash)
+  await selectAnswer(page, labels.payment.method, choices.cash)
   await openSection(page, sections.condition)
   for (const key of ['isSoleOwner', 'hasOriginalEngine']) {
-    await choose(page, labels.condition[key], choices.yes)
+    await selectAnswer(page, labels.condition[key], choices.yes)
   }
   for (const key of [
     'hadAccidentDuringOwnership',
@@ -87,11 +87,11 @@ const fillSellerFields = async (page: Page) => {
     'hadCommercialUse',
     'isImport',
   ]) {
-    await choose(page, labels.condition[key], choices.no)
+    await selectAnswer(page, labels.condition[key], choices.no)
   }
   await typeInto(page, labels.condition.keeperCount, '2')
   await openSection(page, sections.agreements)
-  await choose(page, labels.agreements.handoverTiming, choices.later)
+  await selectAnswer(page, labels.agreements.handoverTiming, choices.later)
   await pickDate(page, labels.agreements.plannedHandoverDate, getDateInDays(4))
 }
 

@@ -47,6 +47,10 @@ const config = {
   },
   plugins: [
     [
+      '@react-native-community/datetimepicker',
+      { android: { datePicker: { colorAccent: { light: BRAND_COLOR, dark: BRAND_COLOR } } } },
+    ],
+    [
       'expo-camera',
       {
         cameraPermission: permissionTexts.en.NSCameraUsageDescription,

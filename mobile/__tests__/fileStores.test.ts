@@ -141,20 +141,20 @@ describe('uploadFile', () => {
     return upload.mock.lastCall[2]
   }
 
-  test('aborts after 60 s without progress', () => {
+  test('aborts after 15 s without progress', () => {
     const { signal } = startStalledUpload()
 
-    jest.advanceTimersByTime(60_000)
+    jest.advanceTimersByTime(15_000)
 
     expect(signal.aborted).toBe(true)
   })
 
-  test('continues beyond 60 s while it makes progress', () => {
+  test('continues beyond 15 s while it makes progress', () => {
     const { signal, onProgress } = startStalledUpload()
 
-    jest.advanceTimersByTime(59_000)
+    jest.advanceTimersByTime(14_000)
     onProgress(0.5)
-    jest.advanceTimersByTime(59_000)
+    jest.advanceTimersByTime(14_000)
 
     expect(signal.aborted).toBe(false)
   })

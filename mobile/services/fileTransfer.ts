@@ -1,16 +1,17 @@
 import type { TransferRequest } from '@/device/files'
 import { getDevice } from '@/device/registry'
 import i18n from '@/lang/i18n'
-import { createResponseError, getApiConfiguration, getRequestHeaders } from '@/services/apiClient'
+import {
+  createResponseError,
+  getApiConfiguration,
+  getRequestHeaders,
+  REQUEST_TIMEOUT_MS,
+} from '@/services/apiClient'
 import { ApiError, createNetworkError } from '@/services/ApiError'
 
 export type ProgressListener = TransferRequest['onProgress']
 
-// An upload counts bytes as sent once the socket has buffered them. On a weak mobile connection
-// that buffer drains without progress events, and a shorter timeout would abort every attempt.
-const IDLE_TIMEOUT_MS = 60_000
-
-/** Runs `transfer` with the session's headers, and aborts it after `IDLE_TIMEOUT_MS` of silence. */
+/** Runs `transfer` with the session's headers, and aborts it after 15 s without progress. */
 const runTransfer = async <TResponse extends { status: number }>(
   path: string,
   transfer: (request: TransferRequest) => Promise<TResponse>,
@@ -19,7 +20,7 @@ const runTransfer = async <TResponse extends { status: number }>(
   const { apiUrl, getToken, onUnauthorized } = getApiConfiguration()
   const token = getToken()
   const controller = new AbortController()
-  const startTimer = () => setTimeout(() => controller.abort(), IDLE_TIMEOUT_MS)
+  const startTimer = () => setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS)
   let timer = startTimer()
 
   const response = await transfer({

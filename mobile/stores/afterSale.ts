@@ -5,7 +5,7 @@ import i18n from '@/lang/i18n'
 import type { Schemas } from '@/services/apiTypes'
 import { updateNextStep } from '@/services/contractService'
 import type { Contract } from '@/services/contractTypes'
-import type { Transfer } from '@/services/transferService'
+import { fetchTransfers } from '@/services/transferService'
 import { postVehicle } from '@/services/vehicleService'
 import type { Vehicle } from '@/services/vehicleService'
 import { addAppointment, appointments, listAppointments } from '@/stores/appointments'
@@ -49,16 +49,19 @@ const getOrCreateVehicle = async (soldVehicle: SoldVehicle): Promise<Vehicle> =>
   return createdVehicle
 }
 
-/** Resolves to the ID of the buyer's one vehicle, which holds the history if `transfer` is given. */
+/** Resolves to the ID of the buyer's one vehicle, which holds the history if one was sent. */
 export const addBoughtVehicle = async (
   contractId: string,
   soldVehicle: SoldVehicle,
-  transfer?: Transfer,
 ): Promise<string> => {
   const { id, mileageKm } = await getOrCreateVehicle(soldVehicle)
   if (mileageKm < soldVehicle.mileageKm) {
     await vehicles.updateRecord(id, { mileageKm: soldVehicle.mileageKm })
   }
+  // Fetched now, because the seller may have sent it while this screen was open.
+  const transfer = (await fetchTransfers()).find(
+    (candidate) => candidate.contractId === contractId && candidate.status === 'open',
+  )
   if (transfer) {
     await redeemTransfer({ transferCode: transfer.transferCode, mergeVehicleId: id })
   }

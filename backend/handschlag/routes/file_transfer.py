@@ -36,7 +36,6 @@ class UploadRoute(APIRoute):
 
 
 def build_file_response(context: AppContext, record: StoredFile, mime: str) -> FileResponse:
-    # The app keeps its own copy and deletes it at sign-out, which an HTTP cache would outlive.
     return FileResponse(
         context.settings.storage_directory / record.storage_path,
         media_type=mime,

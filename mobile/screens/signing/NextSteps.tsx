@@ -43,8 +43,7 @@ const NextSteps = ({ contract, soldVehicle }: NextStepsProps) => {
   )
   const { inspectionDueDate, reregistrationDueDate } = soldVehicle
 
-  const addVehicle = (): Promise<string> =>
-    addBoughtVehicle(contractId, soldVehicle, waitingTransfer)
+  const addVehicle = (): Promise<string> => addBoughtVehicle(contractId, soldVehicle)
   const addAndOpenVehicle = async (): Promise<void> => {
     navigation.navigate('VehicleDetail', { vehicleId: await addVehicle() })
   }

@@ -71,7 +71,9 @@ const SignatureCanvas = ({ signerName, strokes, onChange }: SignatureCanvasProps
 const useStyles = createThemedStyles((colors) => ({
   canvas: {
     flex: 1,
-    margin: 8,
+    // Keeps strokes out of the screen edges, where Android's back gesture starts.
+    marginHorizontal: 24,
+    marginVertical: 16,
     justifyContent: 'center',
     overflow: 'hidden',
     borderWidth: 1,

@@ -7,7 +7,7 @@ import type { Schemas } from '@/services/apiTypes'
 import { fetchContractContent } from '@/services/contractService'
 import type { SavedDocument } from '@/services/documentService'
 import { printContent, saveContent } from '@/stores/contractDocuments'
-import { findDocumentBySource, useDocuments } from '@/stores/documents'
+import { findDocumentBySource, refreshDocuments, useDocuments } from '@/stores/documents'
 import { showToast } from '@/utils/toast'
 
 interface SignedPdfButtonProps {
@@ -24,6 +24,8 @@ const SignedPdfButton = ({ contractId, signedVersion, variant }: SignedPdfButton
   const savedDocument = findDocumentBySource(useDocuments(), id)
 
   const savePdf = async (): Promise<SavedDocument> => {
+    // The user's other phone may have saved this version already.
+    await refreshDocuments()
     const content = await fetchContractContent(contractId, stage, version)
     const document = await saveContent(content, await printContent(content))
     showToast(t('signing.preview.saved'))
