@@ -9,6 +9,7 @@ from sqlalchemy import text
 from handschlag.clock import get_current_time
 from handschlag.openapi import build_openapi_document
 from tests.contracts.support import EVENT_TIMEOUT_SECONDS, build_update
+from tests.production.processes import wait_until
 
 SOCKET_EVENTS = ["contract:join", "contract:leave", "field:update", "presence"]
 JSON_VALUES = st.recursive(
@@ -220,20 +221,17 @@ async def test_arbitrary_payload_gets_an_error_acknowledgement(seller, connect_p
 
 async def test_lost_database_connection_asks_for_a_retry(context, seller, connect_peer):
     peer = await connect_peer(seller)
+    terminate_blocked_connection = text(
+        "SELECT pg_terminate_backend(pid, 5000) FROM pg_locks "
+        "WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
+    )
     async with context.engine.connect() as connection:
-        # Holding this connection makes the next one a different one, which is then terminated.
-        await peer.update("vehicle.make", "Opel")
-        await connection.execute(
-            text(
-                "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity "
-                "WHERE datname = current_database() AND pid <> pg_backend_pid()"
-            )
-        )
+        # The pool replaces an idle connection unnoticed, so the update is held inside a statement.
+        await connection.execute(text("SELECT 1 FROM contracts FOR UPDATE"))
+        update_task = asyncio.create_task(peer.update("vehicle.make", "Audi"))
+        await wait_until(lambda: connection.scalar(terminate_blocked_connection))
 
-        failure, retry = (
-            await peer.update("vehicle.make", "Audi"),
-            await peer.update("vehicle.make", "Audi"),
-        )
+    failure, retry = await update_task, await peer.update("vehicle.make", "Audi")
 
     assert (failure["errorCode"], retry["value"]) == ("serviceUnavailable", "Audi")
 
