@@ -45,13 +45,17 @@ def run_after_rollback(session: AsyncSession, callback: Callable[[], Awaitable[o
     session.info.setdefault(AFTER_ROLLBACK_KEY, []).append(callback)
 
 
+async def run_side_effect(callback: Callable[[], Awaitable[object]]) -> None:
+    """Log a failure instead of raising it: the database's outcome is final and must be reported."""
+    try:
+        await callback()
+    except Exception as error:
+        log_failure("A side effect", error)
+
+
 async def run_callbacks(session: AsyncSession, key: str) -> None:
     for callback in session.info.get(key, []):
-        try:
-            await callback()
-        except Exception as error:
-            # The transaction's outcome is final, so the caller must still receive it.
-            log_failure(f"A callback in {key}", error)
+        await run_side_effect(callback)
 
 
 @asynccontextmanager

@@ -2,9 +2,8 @@
 
 import asyncio
 
-from sqlalchemy.ext.asyncio import AsyncSession
-
 from handschlag.context import AppContext
+from handschlag.database import open_transaction
 from handschlag.failures import log_failure
 from handschlag.realtime.handlers import SocketClient, register_handler
 from handschlag.realtime.reconciliation import disconnect_stale_sockets
@@ -17,38 +16,40 @@ from handschlag.schemas.contracts.events import (
 )
 from handschlag.services.contracts import presence
 from handschlag.services.contracts.changes import begin_change
-from handschlag.services.contracts.fields import update_field
+from handschlag.services.contracts.field_updates import update_field
 
 
 async def handle_join(
-    context: AppContext, session: AsyncSession, client: SocketClient, request: ContractRoomRequest
+    context: AppContext, client: SocketClient, request: ContractRoomRequest
 ) -> SocketSuccess:
-    change = await begin_change(context, session, request.contract_id, client.user_id)
-    await presence.join_room(change, client.socket_id, client.locale)
+    async with open_transaction(context.engine) as session:
+        change = await begin_change(context, session, request.contract_id, client.user_id)
+        await presence.join_room(change, client.socket_id, client.locale)
     return SocketSuccess(ok=True)
 
 
 async def handle_leave(
-    context: AppContext, session: AsyncSession, client: SocketClient, request: ContractRoomRequest
+    context: AppContext, client: SocketClient, request: ContractRoomRequest
 ) -> SocketSuccess:
-    await presence.leave_room(context, session, client.socket_id, request.contract_id)
+    async with open_transaction(context.engine) as session:
+        await presence.leave_room(context, session, client.socket_id, request.contract_id)
     return SocketSuccess(ok=True)
 
 
 async def handle_field_update(
-    context: AppContext, session: AsyncSession, client: SocketClient, request: FieldUpdateRequest
+    context: AppContext, client: SocketClient, request: FieldUpdateRequest
 ) -> FieldUpdateSuccess:
-    change = await begin_change(context, session, request.contract_id, client.user_id)
-    events = await update_field(change, request, client.socket_id)
-    return FieldUpdateSuccess(ok=True, **dict(events[client.locale]))
+    events = await update_field(context, client.user_id, request, client.socket_id)
+    return FieldUpdateSuccess(ok=True, **vars(events[client.locale]))
 
 
 async def handle_presence(
-    context: AppContext, session: AsyncSession, client: SocketClient, request: PresenceRequest
+    context: AppContext, client: SocketClient, request: PresenceRequest
 ) -> SocketSuccess:
-    await presence.set_focused_field(
-        context, session, client.socket_id, request.contract_id, request.field_key
-    )
+    async with open_transaction(context.engine) as session:
+        await presence.set_focused_field(
+            context, session, client.socket_id, request.contract_id, request.field_key
+        )
     return SocketSuccess(ok=True)
 
 

@@ -7,10 +7,8 @@ from typing import Any, TypeVar
 from uuid import UUID
 
 from pydantic import ValidationError
-from sqlalchemy.ext.asyncio import AsyncSession
 
 from handschlag.context import AppContext
-from handschlag.database import open_transaction
 from handschlag.failures import convert_to_api_error
 from handschlag.lang.message import Locale
 from handschlag.schemas.base import Schema
@@ -40,9 +38,9 @@ def register_handler(
     context: AppContext,
     event_name: str,
     schema: type[RequestT],
-    handle: Callable[[AppContext, AsyncSession, SocketClient, RequestT], Awaitable[SocketSuccess]],
+    handle: Callable[[AppContext, SocketClient, RequestT], Awaitable[SocketSuccess]],
 ) -> None:
-    """`handle` runs in one transaction, which commits before the acknowledgement is sent."""
+    """`handle` must commit before it returns, because its result is the acknowledgement."""
 
     async def handle_event(socket_id: str, *arguments: object) -> dict[str, Any] | None:
         try:
@@ -53,8 +51,8 @@ def register_handler(
         acknowledgement: Schema
         try:
             request = parse_payload(schema, arguments)
-            async with client.event_lock, open_transaction(context.engine) as session:
-                acknowledgement = await handle(context, session, client, request)
+            async with client.event_lock:
+                acknowledgement = await handle(context, client, request)
         except Exception as error:
             message = convert_to_api_error(event_name, error).message
             acknowledgement = SocketFailure(

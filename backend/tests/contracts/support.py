@@ -3,7 +3,7 @@
 import asyncio
 from collections import defaultdict
 from dataclasses import dataclass
-from uuid import UUID, uuid4
+from uuid import uuid4
 
 from sqlalchemy import delete
 
@@ -13,8 +13,7 @@ from handschlag.context import AppContext
 from handschlag.database import open_transaction
 from handschlag.models.user import User
 from handschlag.schemas.contracts.events import FieldUpdateRequest
-from handschlag.services.contracts.changes import begin_change
-from handschlag.services.contracts.fields import update_field
+from handschlag.services.contracts.field_updates import update_field
 from handschlag.services.contracts.lifecycle import release_user_contracts
 from tests.conftest import Account
 
@@ -96,13 +95,9 @@ class Party:
 
     async def edit(self, values):
         """Call the service behind `field:update`, which raises ApiError on a refusal."""
-        async with open_transaction(self.context.engine) as session:
-            change = await begin_change(
-                self.context, session, UUID(self.contract_id), self.account.user_id
-            )
-            for key, value in values.items():
-                payload = build_update(self.contract_id, key, value)
-                await update_field(change, FieldUpdateRequest.model_validate(payload))
+        for key, value in values.items():
+            request = FieldUpdateRequest.model_validate(build_update(self.contract_id, key, value))
+            await update_field(self.context, self.account.user_id, request)
 
     async def sign(self, stage="purchase", **overrides):
         if "contentHash" not in overrides:

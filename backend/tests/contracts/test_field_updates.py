@@ -133,15 +133,13 @@ async def test_concurrent_updates_lose_no_field(seller, buyer, connect_peer):
     assert set(keys) <= set((await seller.read())["fields"])
 
 
-async def test_update_needs_two_statements(
-    seller, filled_contract, connect_peer, record_statements
-):
+async def test_update_needs_one_statement(seller, filled_contract, connect_peer, record_statements):
     peer = await connect_peer(seller)
 
     with record_statements() as statements:
         await peer.update("payment.price", "13.000")
 
-    assert len(statements) == 2
+    assert len(statements) == 1
 
 
 async def test_update_after_a_signature_emits_signatures_cleared(

@@ -1,4 +1,4 @@
-"""Field updates: the path of every keystroke."""
+"""Stores a field of a locked contract and builds the events that announce it."""
 
 from datetime import datetime
 from functools import partial
@@ -12,18 +12,19 @@ from sqlalchemy.orm.attributes import set_committed_value
 from handschlag.clock import get_current_time
 from handschlag.content.contracts.catalogue import FIELD_BY_KEY, Field
 from handschlag.content.contracts.keys import ContractFieldKey
+from handschlag.context import AppContext
 from handschlag.database import run_after_commit
 from handschlag.errors import InvalidInputError
 from handschlag.lang.common import TEXT_TOO_LONG
 from handschlag.lang.message import Locale
-from handschlag.models.contract import Contract, StoredField
+from handschlag.models.contract import Contract, StoredField, StoredFields
 from handschlag.schemas.contracts.events import FieldUpdatedEvent, FieldUpdateRequest
 from handschlag.schemas.contracts.fields import ContractField
 from handschlag.services.contracts.changes import Change, clear_pending_signatures
-from handschlag.services.contracts.evaluation import translate_evaluation
+from handschlag.services.contracts.evaluation import Evaluation, translate_evaluation
 from handschlag.services.contracts.formatting import format_reading
 from handschlag.services.contracts.rooms import LOCALES, emit_event, get_room
-from handschlag.services.contracts.state import evaluate_contract, get_lock_error, require_role
+from handschlag.services.contracts.state import evaluate_contract, get_lock_error
 from handschlag.services.contracts.values import get_field_stage, get_max_length, get_values
 
 CONTRACTS = cast(Table, Contract.__table__)
@@ -68,19 +69,34 @@ def require_valid_length(field: Field, value: str) -> None:
         raise InvalidInputError(error, {field.key: error})
 
 
-def build_field_events(contract: Contract, key: ContractFieldKey) -> FieldEvents:
-    evaluation = evaluate_contract(contract, get_values(contract.fields))
+def build_field_events(
+    request: FieldUpdateRequest, fields: StoredFields, revision: int, evaluation: Evaluation
+) -> FieldEvents:
+    key = request.field_key
     error = evaluation.errors.get(key)
     return {
         locale: FieldUpdatedEvent(
-            contract_id=contract.id,
+            contract_id=request.contract_id,
             field_key=key,
             field_error=error.translate(locale) if error else None,
-            **dict(build_field_response(key, contract.fields[key], locale)),
-            **dict(translate_evaluation(evaluation, contract.revision, locale)),
+            **vars(build_field_response(key, fields[key], locale)),
+            **vars(translate_evaluation(evaluation, revision, locale)),
         )
         for locale in LOCALES
     }
+
+
+def build_current_events(contract: Contract, request: FieldUpdateRequest) -> FieldEvents:
+    evaluation = evaluate_contract(contract, get_values(contract.fields))
+    return build_field_events(request, contract.fields, contract.revision, evaluation)
+
+
+async def broadcast_field_events(
+    context: AppContext, events: FieldEvents, sender_socket_id: str | None
+) -> None:
+    for locale, event in events.items():
+        room = get_room(event.contract_id, locale)
+        await emit_event(context, "field:updated", event, room, sender_socket_id)
 
 
 async def write_field(change: Change, key: ContractFieldKey, stored_field: StoredField) -> None:
@@ -107,14 +123,14 @@ async def store_field(
     if error := get_lock_error(contract, field, values):
         # A retry whose first acknowledgement was lost is no edit.
         if current_field and not is_changed:
-            return build_field_events(contract, key)
+            return build_current_events(contract, request)
         raise error
 
     updated_at = min(request.updated_at, get_current_time())
     if current_field:
         # The unclamped time decides, so that clock skew between API processes loses no edit.
         if request.updated_at < get_update_time(current_field):
-            return build_field_events(contract, key)
+            return build_current_events(contract, request)
         updated_at = max(updated_at, get_update_time(current_field))
 
     stage = get_field_stage(field, values)
@@ -123,20 +139,8 @@ async def store_field(
         await clear_pending_signatures(change, (stage,))
     await write_field(change, key, build_stored_field(request.value, change.user_id, updated_at))
 
-    events = build_field_events(contract, key)
-    for locale, event in events.items():
-        room = get_room(contract.id, locale)
-        run_after_commit(
-            change.session,
-            partial(emit_event, change.context, "field:updated", event, room, sender_socket_id),
-        )
+    events = build_current_events(contract, request)
+    run_after_commit(
+        change.session, partial(broadcast_field_events, change.context, events, sender_socket_id)
+    )
     return events
-
-
-async def update_field(
-    change: Change, request: FieldUpdateRequest, sender_socket_id: str | None = None
-) -> FieldEvents:
-    field = FIELD_BY_KEY[request.field_key]
-    require_role(change.contract, change.user_id, field.role)
-    require_valid_length(field, request.value)
-    return await store_field(change, request, sender_socket_id)
