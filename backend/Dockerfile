@@ -1,7 +1,7 @@
 # syntax=docker/dockerfile:1
 # One image for the API, the worker, the scheduler and migrations. The context is the repository.
 
-FROM python:3.11-slim AS build
+FROM python:3.13-slim AS build
 RUN pip install --no-cache-dir "uv>=0.14,<0.15"
 ENV UV_COMPILE_BYTECODE=1 UV_PYTHON_DOWNLOADS=never
 WORKDIR /app
@@ -10,7 +10,7 @@ RUN uv sync --locked --no-dev --no-install-project
 COPY backend/handschlag handschlag
 RUN uv sync --locked --no-dev --no-editable
 
-FROM python:3.11-slim
+FROM python:3.13-slim
 RUN useradd --uid 10001 --create-home handschlag \
     && install --directory --owner handschlag --mode 700 /var/lib/handschlag
 WORKDIR /app

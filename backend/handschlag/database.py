@@ -3,6 +3,7 @@
 from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
 
+from pydantic_core import from_json
 from sqlalchemy import URL, AdaptedConnection, event, make_url
 from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
@@ -29,7 +30,11 @@ def reject_closed_connection(connection: AdaptedConnection, *_arguments: object)
 def create_database_engine(database_url: str, pool_size: int = 5) -> AsyncEngine:
     # hide_parameters keeps contract values and codes out of logged exceptions.
     engine = create_async_engine(
-        build_driver_url(database_url), pool_size=pool_size, max_overflow=0, hide_parameters=True
+        build_driver_url(database_url),
+        pool_size=pool_size,
+        max_overflow=0,
+        hide_parameters=True,
+        json_deserializer=from_json,
     )
     event.listen(engine.sync_engine, "checkout", reject_closed_connection)
     return engine

@@ -23,8 +23,16 @@ INTEGER_INVALID = Message(
     de="Gib eine ganze Zahl von {minimum} bis {maximum} ein.",
     en="Enter a whole number from {minimum} to {maximum}.",
 )
-DATE_INVALID = Message("dateInvalid", de="Wähl ein gültiges Datum.", en="Choose a valid date.")
-MONTH_INVALID = Message("monthInvalid", de="Wähl Monat und Jahr.", en="Choose a month and year.")
+DATE_INVALID = Message(
+    "dateInvalid",
+    de="Gib ein Datum ein, zum Beispiel 27.09.1994.",
+    en="Enter a date, such as 27/09/1994.",
+)
+MONTH_INVALID = Message(
+    "monthInvalid",
+    de="Gib Monat und Jahr ein, zum Beispiel 03.2019.",
+    en="Enter month and year, such as 03/2019.",
+)
 DATETIME_INVALID = Message(
     "datetimeInvalid", de="Wähl Datum und Uhrzeit.", en="Choose a date and time."
 )

@@ -3,6 +3,7 @@
 import re
 from collections.abc import Callable
 from datetime import date, datetime
+from functools import lru_cache
 from typing import TypeVar
 from zoneinfo import ZoneInfo
 
@@ -56,6 +57,8 @@ def read_whole_number(match: re.Match[str]) -> int:
     return int(re.sub(r"\D", "", match["whole"]))
 
 
+# Every keystroke evaluates all amounts of its contract several times.
+@lru_cache(maxsize=1024)
 def parse_amount(text: str) -> int:
     """Return cents."""
     match = match_text(AMOUNT_PATTERN, text, messages.AMOUNT_INVALID)
