@@ -70,18 +70,18 @@ const CheckResultScreen = ({ route }: ScreenProps<'CheckResult'>) => {
       footer={<CheckResultFooter check={check} />}
     >
       <VerdictCard steps={steps} />
-      <Button
-        variant="outline"
-        icon="file-sign"
-        label={t('signing.buyVehicle')}
-        onPress={() => openNewContract(buildBuyerPreset(check))}
-      />
       {renderFindings(t('checks.result.criticalDefects'), criticalDefects)}
       {renderFindings(
         t(criticalDefects.length > 0 ? 'checks.result.otherDefects' : 'checks.statusTotals.defect'),
         otherDefects,
       )}
       {renderFindings(t('checks.statusTotals.notice'), notices)}
+      <Button
+        variant="outline"
+        icon="file-sign"
+        label={t('signing.buyVehicle')}
+        onPress={() => openNewContract(buildBuyerPreset(check))}
+      />
 
       <SectionHeading title={t('checks.result.byCategory')} />
       {groupByCategory(steps).map(([category, categorySteps]) => (
