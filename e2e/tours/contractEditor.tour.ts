@@ -107,6 +107,9 @@ defineTour('contractEditor', async ({ openPhone, capture, texts }) => {
   await page.context().setOffline(false)
   await page.getByText(texts.common.sync.notSaved).waitFor()
   await capture(page, 'refused')
+  await pressButton(page, texts.common.sync.refused_one.replace('{{count}}', '1'))
+  await capture(page, 'pending-changes')
+  await pressButton(page, texts.common.back)
 
   await guest.page.getByText(contract.notices.cancelled).scrollIntoViewIfNeeded()
   await capture(guest.page, 'cancelled')
@@ -176,7 +179,7 @@ defineTour('contractGuest', async ({ openPhone, capture, texts }) => {
     },
   })
   await openContract(guest.page)
-  await pressRow(guest.page, contract.suggestions.show)
+  await guest.page.getByText(contract.suggestions.show, { exact: true }).click()
   await capture(guest.page, 'suggestions')
 
   await guest.page.getByRole('dialog').getByRole('button', { name: texts.common.close }).click()
