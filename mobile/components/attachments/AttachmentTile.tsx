@@ -47,6 +47,7 @@ const AttachmentTile = ({ attachment, label, onPress, onRemove }: AttachmentTile
   const progress = useActiveUpload((upload) =>
     upload?.id === attachment.id ? upload.progress : undefined,
   )
+  const isUnnamedPdf = isPdfAttachment(attachment) && !attachment.fileName
   const statusText = write && t(write.refusal ? 'common.sync.notSaved' : 'common.sync.pending')
   const statusTone = write?.refusal ? 'defect' : 'notice'
 
@@ -54,7 +55,7 @@ const AttachmentTile = ({ attachment, label, onPress, onRemove }: AttachmentTile
     <View>
       <Pressable
         role="button"
-        aria-label={joinDetails(label, statusText)}
+        aria-label={joinDetails(label, isUnnamedPdf && 'PDF', statusText)}
         onPress={() => onPress()}
         style={({ pressed }) => [styles.tile, pressed && styles.pressed]}
       >
