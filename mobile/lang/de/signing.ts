@@ -1,7 +1,7 @@
 export default {
   stages: { purchase: 'Kaufvertrag', handover: 'Übergabeprotokoll' },
   review: {
-    title: 'Prüfen und unterschreiben',
+    title: 'Vertrag prüfen',
     introduction: 'Lies alles in Ruhe. Genau diesen Text unterschreibst du.',
     changed: 'Geändert',
     previousText: 'Vorher: {{text}}',
@@ -89,7 +89,7 @@ export default {
   record: {
     title: 'Signaturprotokoll',
     versions: 'Unterschriebene Fassungen',
-    version: '{{stage}}, Fassung {{version}}',
+    version: '{{stage}}, Fassung\u00a0{{version}}',
     hash: 'Prüfsumme (SHA-256)',
     history: 'Verlauf',
     events: {

@@ -50,7 +50,7 @@ const ContractPreviewScreen = ({ route: { params } }: ScreenProps<'ContractPrevi
       return null
     }
     const shareButton = {
-      icon: 'export-variant',
+      icon: 'share-variant-outline',
       label: t('common.share'),
       isLoading: share.isPending,
       onPress: () => share.run(uri, content),
