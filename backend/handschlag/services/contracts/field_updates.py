@@ -54,7 +54,7 @@ async def update_unsigned_contract(
     """Store a party's newest edit of an unsigned contract; return None in every other case.
 
     One autocommitted statement locks, checks and writes the row. A transaction needs four round
-    trips, which saturates a process at about half the load.
+    trips, which cost more CPU time per edit.
     """
     key, now = request.field_key, get_current_time()
     edit_time = min(request.updated_at, now)
