@@ -1,5 +1,4 @@
 import { useMemo } from 'react'
-import { shallow } from 'zustand/shallow'
 
 import i18n from '@/lang/i18n'
 import type { ServiceEntryFormOutput } from '@/models/serviceEntryForm'
@@ -10,7 +9,7 @@ import {
   patchServiceEntry,
   postServiceEntry,
 } from '@/services/serviceEntryService'
-import type { ServiceEntry } from '@/services/serviceEntryService'
+import type { AttachmentChanges, ServiceEntry } from '@/services/serviceEntryService'
 import type { Vehicle } from '@/services/vehicleService'
 import { discardAttachments } from '@/stores/attachments'
 import { createCollection } from '@/stores/collection'
@@ -23,6 +22,9 @@ import { pickChanges } from '@/utils/records'
 import { getEntryTitle, sortNewestFirst } from '@/utils/serviceEntries'
 
 const listIds = (records: Identified[]): string[] => records.map(({ id }) => id)
+
+const subtractIds = (ids: string[], excludedIds: string[]): string[] =>
+  ids.filter((id) => !excludedIds.includes(id))
 
 export const serviceEntries = createCollection<ServiceEntry>({
   name: 'serviceEntries',
@@ -57,14 +59,49 @@ export const useServiceEntryCount = (vehicleId: string): number =>
 export const useDisplayedMileage = (vehicle: Pick<Vehicle, 'id' | 'mileageKm'>): number =>
   getDisplayedMileage(vehicle.mileageKm, useServiceEntries(vehicle.id))
 
-/** Queues the values that differ from `original`, the entry as the form was opened with it. */
+/** The attachment changes that the entry's queued writes hold. */
+const getQueuedAttachmentChanges = (entryId: string): AttachmentChanges => {
+  const entry = serviceEntries.getRecord(entryId)
+  const storedEntry = serviceEntries.cache.useRecordById.getState()[entryId]
+  // A queued create, and an edit from an earlier version of the app, hold only the complete list.
+  return (
+    entry?.attachmentChanges ?? {
+      addedAttachmentIds: subtractIds(
+        listIds(entry?.attachments ?? []),
+        listIds(storedEntry?.attachments ?? []),
+      ),
+      removedAttachmentIds: [],
+    }
+  )
+}
+
+/** Repeats the queued changes, because a new write replaces a refused one. */
+const buildAttachmentChanges = (
+  entryId: string,
+  addedIds: string[],
+  removedIds: string[],
+): AttachmentChanges => {
+  const queued = getQueuedAttachmentChanges(entryId)
+  return {
+    addedAttachmentIds: subtractIds([...queued.addedAttachmentIds, ...addedIds], removedIds),
+    removedAttachmentIds: [...queued.removedAttachmentIds, ...removedIds],
+  }
+}
+
+/**
+ * Queues the values that differ from `original`, the entry as the form was opened with it, so
+ * that the fields and attachments that another phone changed in the meantime are kept.
+ */
 export const correctServiceEntry = async (
   original: ServiceEntry,
   { attachments, ...fields }: ServiceEntryFormOutput,
 ): Promise<void> => {
   const changes: Partial<ServiceEntry> = pickChanges(original, fields)
-  if (!shallow(listIds(attachments), listIds(original.attachments))) {
+  const addedIds = subtractIds(listIds(attachments), listIds(original.attachments))
+  const removedIds = subtractIds(listIds(original.attachments), listIds(attachments))
+  if (addedIds.length > 0 || removedIds.length > 0) {
     changes.attachments = attachments
+    changes.attachmentChanges = buildAttachmentChanges(original.id, addedIds, removedIds)
   }
   if (Object.keys(changes).length > 0) {
     // The server sets the same mark; this shows it before the write is acknowledged.

@@ -12,13 +12,14 @@ MAX_ATTACHMENT_COUNT = 20
 MAX_COST_CENTS = 1_000_000_000
 
 CostCents = Annotated[int, Field(ge=0, le=MAX_COST_CENTS)]
+AttachmentIds = Annotated[list[UUID], Field(max_length=MAX_ATTACHMENT_COUNT)]
 Description = Annotated[MultiLineText, StringConstraints(strip_whitespace=True, min_length=1)]
 
 
 class OptionalServiceEntryFields(Schema):
     workshop: SingleLineText | None = None
     cost_cents: CostCents | None = None
-    attachment_ids: list[UUID] = Field(default_factory=list, max_length=MAX_ATTACHMENT_COUNT)
+    attachment_ids: AttachmentIds = Field(default_factory=list)
 
 
 class ServiceEntryCreateRequest(OptionalServiceEntryFields):
@@ -30,9 +31,15 @@ class ServiceEntryCreateRequest(OptionalServiceEntryFields):
 
 
 class ServiceEntryUpdateRequest(OptionalServiceEntryFields):
+    """`attachmentIds` replaces the entry's list. `addedAttachmentIds` and `removedAttachmentIds`
+    apply after it and keep every other attachment, so that edits from two phones merge.
+    """
+
     date: datetime.date = OMITTED
     mileage_km: MileageKm = OMITTED
     description: Description = OMITTED
+    added_attachment_ids: AttachmentIds = Field(default_factory=list)
+    removed_attachment_ids: list[UUID] = Field(default_factory=list)
 
 
 class ServiceEntryResponse(Schema):
