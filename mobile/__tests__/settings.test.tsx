@@ -1,6 +1,5 @@
 import { act, cleanup, screen, userEvent } from '@testing-library/react-native'
 import { openURL } from 'expo-linking'
-import Toast from 'react-native-toast-message'
 
 import { selectChoice } from '@/__tests__/support/actions'
 import { mockApi } from '@/__tests__/support/mockApi'
@@ -26,9 +25,6 @@ const pressLastButton = async (name) =>
   userEvent.press((await screen.findAllByRole('button', { name })).at(-1))
 
 const selectGerman = () => selectChoice('Deutsch')
-
-// A visible toast has a timer that would outlive the test.
-afterEach(() => act(() => Toast.hide()))
 
 describe('language', () => {
   test("a guest's choice survives a restart", async () => {

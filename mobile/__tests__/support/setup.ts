@@ -1,7 +1,9 @@
+import '@/__tests__/support/disableAnimations'
 import '@shopify/flash-list/jestSetup'
 
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { cleanup, configure } from '@testing-library/react-native'
+import { act, cleanup, configure } from '@testing-library/react-native'
+import Toast from 'react-native-toast-message'
 
 import { createFakeDevice } from '@/__tests__/support/fakeDevice'
 import { socketServer } from '@/__tests__/support/fakeSocket'
@@ -35,6 +37,8 @@ beforeEach(() => {
 })
 
 afterEach(async () => {
+  // A visible toast has a timer that would outlive the test.
+  await act(() => Toast.hide())
   await cleanup()
   await endSession('signOut')
   await AsyncStorage.clear()
