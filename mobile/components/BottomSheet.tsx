@@ -1,3 +1,4 @@
+import { useState } from 'react'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, useWindowDimensions, View } from 'react-native'
@@ -9,9 +10,12 @@ import IconButton from '@/components/IconButton'
 import Overlay from '@/components/Overlay'
 import { layout } from '@/config/theme'
 import { createThemedStyles } from '@/hooks/useTheme'
+import { useReserveToastClearance } from '@/hooks/useToastClearance'
 
 const MAX_HEIGHT_RATIO = 0.95
 const SLIDE_DURATION_MS = 240
+// Above a tall sheet, a toast overlaps the heading instead of leaving the screen.
+const TOAST_HEIGHT = 72
 const TOP_CORNERS = { borderTopLeftRadius: 20, borderTopRightRadius: 20 }
 
 interface BottomSheetProps {
@@ -30,6 +34,10 @@ const BottomSheet = ({ title, onDismiss, children }: BottomSheetProps) => {
     width: Math.min(width, layout.maxContentWidth),
     maxHeight: (height - insets.top) * MAX_HEIGHT_RATIO,
   }
+  const [sheetHeight, setSheetHeight] = useState(0)
+  useReserveToastClearance(
+    Math.min(sheetHeight, height - insets.top - TOAST_HEIGHT) - insets.bottom,
+  )
 
   return (
     <Overlay
@@ -43,6 +51,7 @@ const BottomSheet = ({ title, onDismiss, children }: BottomSheetProps) => {
         role="dialog"
         entering={SlideInDown.duration(SLIDE_DURATION_MS)}
         aria-label={title}
+        onLayout={(event) => setSheetHeight(event.nativeEvent.layout.height)}
         style={[styles.sheet, size, { paddingBottom: insets.bottom }]}
       >
         <View style={styles.heading}>

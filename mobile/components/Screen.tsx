@@ -12,11 +12,13 @@ import type { ScreenHeaderProps } from '@/components/ScreenHeader'
 import SyncBanner from '@/components/SyncBanner'
 import { contentColumn, layout } from '@/config/theme'
 import { createThemedStyles } from '@/hooks/useTheme'
+import { useReserveToastClearance } from '@/hooks/useToastClearance'
 
 // Keeps a field's hint or error visible above the footer.
 const FIELD_MESSAGE_CLEARANCE = 48
 // With large text, a footer scrolls instead of pushing its buttons off the screen.
 const MAX_FOOTER_HEIGHT_RATIO = 0.6
+const FLOATING_ACTION_HEIGHT = layout.controlHeight + layout.screenPadding
 
 interface ScreenProps extends ScreenHeaderProps {
   children: ReactNode
@@ -48,6 +50,11 @@ const Screen = ({
   const [footerHeight, setFooterHeight] = useState(0)
   // The tab bar covers the bottom inset of a tab.
   const bottomInset = headerProps.isTab ? 0 : insets.bottom
+  useReserveToastClearance(
+    (headerProps.isTab ? layout.tabBarHeight : 0) +
+      (footer ? footerHeight : 0) +
+      (floatingAction ? FLOATING_ACTION_HEIGHT : 0),
+  )
 
   return (
     <View style={styles.screen}>

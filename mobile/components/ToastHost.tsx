@@ -1,5 +1,6 @@
 import { useEffect } from 'react'
 import { AccessibilityInfo, View } from 'react-native'
+import { useKeyboardState } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast from 'react-native-toast-message'
 import type { ToastConfig } from 'react-native-toast-message'
@@ -7,7 +8,8 @@ import type { ToastConfig } from 'react-native-toast-message'
 import AppText from '@/components/AppText'
 import Icon from '@/components/Icon'
 import { layout } from '@/config/theme'
-import { createThemedStyles } from '@/hooks/useTheme'
+import { createThemedStyles, useColors } from '@/hooks/useTheme'
+import { useToastClearance } from '@/hooks/useToastClearance'
 
 interface ToastMessageProps {
   message?: string
@@ -16,6 +18,7 @@ interface ToastMessageProps {
 
 const ToastMessage = ({ message, isError }: ToastMessageProps) => {
   const styles = useStyles()
+  const { onToast } = useColors()
 
   useEffect(() => {
     if (message) {
@@ -28,7 +31,7 @@ const ToastMessage = ({ message, isError }: ToastMessageProps) => {
   }
   return (
     <View style={styles.toast}>
-      <Icon name={isError ? 'alert-circle' : 'check-circle'} tone={isError ? 'defect' : 'ok'} />
+      <Icon name={isError ? 'alert-circle' : 'check-circle'} color={onToast} />
       <AppText style={styles.message}>{message}</AppText>
     </View>
   )
@@ -39,14 +42,29 @@ const toastConfig: ToastConfig = {
   error: ({ text1 }) => <ToastMessage message={text1} isError />,
 }
 
+/** Shows toasts above the focused screen's actions and the keyboard. Touches pass through them. */
 const ToastHost = () => {
+  const styles = useStyles()
   const insets = useSafeAreaInsets()
+  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0))
+  const bottom = Math.max(insets.bottom, keyboardHeight) + useToastClearance()
 
-  // Below the header, so that the back button stays reachable.
-  return <Toast config={toastConfig} topOffset={insets.top + 64} visibilityTime={2500} />
+  return (
+    <View style={[styles.host, { bottom }]}>
+      <Toast
+        config={toastConfig}
+        position="bottom"
+        bottomOffset={12}
+        avoidKeyboard={false}
+        swipeable={false}
+        visibilityTime={2500}
+      />
+    </View>
+  )
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  host: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
   toast: {
     maxWidth: '92%',
     flexDirection: 'row',
@@ -54,13 +72,11 @@ const useStyles = createThemedStyles((colors) => ({
     gap: 10,
     paddingHorizontal: 16,
     paddingVertical: 12,
-    borderWidth: 1,
     borderRadius: layout.radius,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.toast,
     boxShadow: `0 4px 16px ${colors.shadow}`,
   },
-  message: { flexShrink: 1 },
+  message: { flexShrink: 1, color: colors.onToast },
 }))
 
 export default ToastHost

@@ -10,7 +10,7 @@ import Icon from '@/components/Icon'
 import type { IconName } from '@/components/Icon'
 import Screen from '@/components/Screen'
 import SignInPrompt from '@/components/SignInPrompt'
-import { fonts } from '@/config/theme'
+import { fonts, layout } from '@/config/theme'
 import { useColors } from '@/hooks/useTheme'
 import SignedInEffects from '@/navigation/SignedInEffects'
 import type { TabParamList } from '@/navigation/types'
@@ -21,7 +21,6 @@ import GuideScreen from '@/screens/guide/GuideScreen'
 import ToolsScreen from '@/screens/tools/ToolsScreen'
 import { useIsSignedIn } from '@/stores/session'
 
-const TAB_BAR_HEIGHT = 58
 const NARROW_SCREEN_WIDTH = 360
 
 interface TabDefinition {
@@ -79,8 +78,9 @@ const TabNavigator = () => {
               {children}
             </AppText>
           ),
+          tabBarItemStyle: styles.tab,
           tabBarStyle: {
-            height: TAB_BAR_HEIGHT + insets.bottom,
+            height: layout.tabBarHeight + insets.bottom,
             backgroundColor: colors.surface,
             borderColor: colors.border,
           },
@@ -115,8 +115,10 @@ const TabNavigator = () => {
 }
 
 const styles = StyleSheet.create({
-  // Extends into the tab's padding, which "Dokumente" needs.
-  label: { maxWidth: '120%', marginHorizontal: -5, fontFamily: fonts.medium },
+  // Each tab takes the width of its label and an equal share of the rest, so the gaps are equal.
+  // Yoga ignores `flexBasis: 'auto'` unless the navigator's `flex: 1` is reset.
+  tab: { flex: 0, flexGrow: 1, flexShrink: 1, flexBasis: 'auto' },
+  label: { fontFamily: fonts.medium },
   narrowLabel: { fontSize: 10.5 },
 })
 
