@@ -193,6 +193,6 @@ defineTour('contractGuest', async ({ openPhone, capture, texts }) => {
 
   await pressButton(host.page, contract.actions.removeGuest.label)
   await host.page.getByRole('alertdialog').getByRole('button').first().click()
-  await guest.page.getByText(contract.gone.title).waitFor()
+  await guest.page.getByText(texts.common.missing.contract.title).waitFor()
   await capture(guest.page, 'removed')
 })

@@ -113,7 +113,7 @@ describe('stepper', () => {
   test('a deleted check says so', async () => {
     await openCheckScreen('CheckStep', { checks: [] })
 
-    expect(await findHeading('This check no longer exists')).toBeOnTheScreen()
+    expect(await findHeading('Check not found')).toBeOnTheScreen()
   })
 })
 

@@ -65,7 +65,7 @@ test('a removed article says that it is gone', async () => {
 
   await openScreen('Article', { articleId: 'removed' })
 
-  expect(await screen.findByText('Article not available')).toBeOnTheScreen()
+  expect(await screen.findByText('Article not found')).toBeOnTheScreen()
 })
 
 test('search lists a match in the title before one in the body', async () => {

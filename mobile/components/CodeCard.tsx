@@ -63,7 +63,11 @@ const CodeCard = ({ kind, code, shareMessage, expiresAt }: CodeCardProps) => {
       </View>
       <ButtonRow
         secondary={{ label: t('common.copy'), icon: 'content-copy', onPress: copyCode.run }}
-        primary={{ label: t('common.share'), icon: 'share-variant', onPress: shareCode.run }}
+        primary={{
+          label: t('common.share'),
+          icon: 'share-variant-outline',
+          onPress: shareCode.run,
+        }}
       />
     </Card>
   )

@@ -30,10 +30,6 @@ export default {
     message: 'Trag HU, Versicherung oder Inspektion ein, und wir erinnern dich.',
     withoutVehicle: 'Termine gehören zu einem Fahrzeug. Füge zuerst eines hinzu.',
   },
-  missing: {
-    title: 'Termin nicht gefunden',
-    message: 'Er wurde gelöscht, vielleicht auf einem anderen Handy.',
-  },
   fields: {
     vehicle: 'Fahrzeug',
     type: 'Art',

@@ -60,8 +60,6 @@ export default {
   progress: '{{answeredCount}} von {{total}} Punkten',
   photoCount_one: '{{count}} Foto',
   photoCount_other: '{{count}} Fotos',
-  missingTitle: 'Diesen Check gibt es nicht mehr',
-  missingMessage: 'Er wurde gelöscht, vielleicht auf einem anderen Handy.',
   tools: {
     newCheck: 'Neuer Gebrauchtwagen-Check',
     newCheckHint: 'Mit Fotos, Notizen und Bericht',

@@ -31,6 +31,37 @@ export default {
     storage: 'Das Handy konnte nicht speichern. Gib Speicherplatz frei, bevor du die App schließt.',
     unexpected: 'Da ist etwas schiefgegangen. Versuch es noch einmal.',
   },
+  missing: {
+    appointment: {
+      title: 'Termin nicht gefunden',
+      message: 'Er wurde gelöscht, vielleicht auf einem anderen Handy.',
+    },
+    article: {
+      title: 'Artikel nicht gefunden',
+      message: 'Er gehört nicht mehr zum Ratgeber.',
+    },
+    check: {
+      title: 'Check nicht gefunden',
+      message: 'Er wurde gelöscht, vielleicht auf einem anderen Handy.',
+    },
+    contract: {
+      title: 'Kein Zugriff mehr',
+      message:
+        'Du wurdest aus diesem Vertrag entfernt, oder er wurde gelöscht. Mit einem neuen Code kannst du wieder beitreten.',
+    },
+    document: {
+      title: 'Dokument nicht gefunden',
+      message: 'Es wurde gelöscht, vielleicht auf einem anderen Handy.',
+    },
+    serviceEntry: {
+      title: 'Eintrag nicht gefunden',
+      message: 'Er wurde gelöscht, vielleicht auf einem anderen Handy.',
+    },
+    vehicle: {
+      title: 'Fahrzeug nicht gefunden',
+      message: 'Es wurde gelöscht, vielleicht auf einem anderen Handy.',
+    },
+  },
   validation: {
     required: 'Diese Angabe fehlt.',
     tooLong: 'Erlaubt sind höchstens {{maxLength}} Zeichen.',

@@ -172,12 +172,6 @@ export default {
     cancelled: 'Dieser Vertrag wurde abgebrochen. Du kannst ihn nur noch lesen.',
     partyDeleted: 'Die andere Seite hat ihr Konto gelöscht. Du kannst den Vertrag nur noch lesen.',
   },
-  gone: {
-    title: 'Kein Zugriff mehr',
-    message:
-      'Du wurdest aus diesem Vertrag entfernt, oder er wurde gelöscht. Mit einem neuen Code kannst du wieder beitreten.',
-    action: 'Schließen',
-  },
   actions: {
     title: 'Weitere Aktionen',
     decline: 'Nein, zurück',

@@ -30,8 +30,4 @@ export default {
   deleteMessage: '„{{title}}“ wird aus deinem Konto und von deinen Handys gelöscht.',
   deleteContractNote: 'Die andere Seite behält ihr Exemplar.',
   deleted: 'Dokument gelöscht',
-  missing: {
-    title: 'Dokument nicht gefunden',
-    message: 'Es wurde inzwischen gelöscht.',
-  },
 }

@@ -7,10 +7,6 @@ export default {
     message: 'Dann hast du seine Daten immer dabei und verpasst keine HU mehr.',
     action: 'Fahrzeug hinzufügen',
   },
-  missing: {
-    title: 'Fahrzeug nicht gefunden',
-    message: 'Es wurde gelöscht, vielleicht auf einem anderen Handy.',
-  },
   fields: {
     make: 'Marke',
     model: 'Modell',

@@ -14,6 +14,4 @@ export default {
   readingTime: '{{minutes}} Min. Lesezeit',
   reviewedOn: 'Stand: {{date}}',
   related: 'Mehr zum Thema',
-  missingTitle: 'Artikel nicht verfügbar',
-  missingMessage: 'Dieser Artikel gehört nicht mehr zum Ratgeber.',
 }

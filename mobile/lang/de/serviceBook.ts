@@ -25,11 +25,6 @@ export default {
     mileage: 'Kilometer',
     costs: 'Kosten',
   },
-  missing: {
-    title: 'Nicht mehr vorhanden',
-    vehicle: 'Dieses Fahrzeug steht nicht mehr in deiner Garage.',
-    entry: 'Dieser Eintrag wurde gelöscht.',
-  },
   entry: {
     title: 'Serviceeintrag',
     newTitle: 'Neuer Eintrag',

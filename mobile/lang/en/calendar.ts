@@ -32,10 +32,6 @@ export default {
     message: 'Add an inspection, insurance or service date, and we will remind you.',
     withoutVehicle: 'Appointments belong to a vehicle. Add one first.',
   },
-  missing: {
-    title: 'Appointment not found',
-    message: 'It was deleted, perhaps on another phone.',
-  },
   fields: {
     vehicle: 'Vehicle',
     type: 'Type',

@@ -61,8 +61,6 @@ export default {
   progress: '{{answeredCount}} of {{total}} items',
   photoCount_one: '{{count}} photo',
   photoCount_other: '{{count}} photos',
-  missingTitle: 'This check no longer exists',
-  missingMessage: 'It was deleted, perhaps on another phone.',
   tools: {
     newCheck: 'New used-car check',
     newCheckHint: 'With photos, notes and a report',

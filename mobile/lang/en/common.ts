@@ -33,6 +33,37 @@ export default {
     storage: 'Your phone could not save this. Free up storage before you close the app.',
     unexpected: 'Something went wrong. Try again.',
   },
+  missing: {
+    appointment: {
+      title: 'Appointment not found',
+      message: 'It was deleted, perhaps on another phone.',
+    },
+    article: {
+      title: 'Article not found',
+      message: 'It is no longer part of the guide.',
+    },
+    check: {
+      title: 'Check not found',
+      message: 'It was deleted, perhaps on another phone.',
+    },
+    contract: {
+      title: 'No longer available',
+      message:
+        'You were removed from this contract, or it was deleted. You can join again with a new code.',
+    },
+    document: {
+      title: 'Document not found',
+      message: 'It was deleted, perhaps on another phone.',
+    },
+    serviceEntry: {
+      title: 'Entry not found',
+      message: 'It was deleted, perhaps on another phone.',
+    },
+    vehicle: {
+      title: 'Vehicle not found',
+      message: 'It was deleted, perhaps on another phone.',
+    },
+  },
   validation: {
     required: 'This is required.',
     tooLong: 'Use at most {{maxLength}} characters.',

@@ -171,12 +171,6 @@ export default {
     cancelled: 'This contract was cancelled. You can only read it now.',
     partyDeleted: 'The other party deleted their account. You can only read this contract now.',
   },
-  gone: {
-    title: 'No longer available',
-    message:
-      'You were removed from this contract, or it was deleted. You can join again with a new code.',
-    action: 'Close',
-  },
   actions: {
     title: 'More actions',
     decline: 'No, go back',

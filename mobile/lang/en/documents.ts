@@ -32,8 +32,4 @@ export default {
   deleteMessage: '“{{title}}” will be deleted from your account and your phones.',
   deleteContractNote: 'The other party keeps their copy.',
   deleted: 'Document deleted',
-  missing: {
-    title: 'Document not found',
-    message: 'It has been deleted.',
-  },
 } satisfies typeof de

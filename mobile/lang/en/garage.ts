@@ -9,10 +9,6 @@ export default {
     message: 'Keep its details at hand and never miss an inspection again.',
     action: 'Add vehicle',
   },
-  missing: {
-    title: 'Vehicle not found',
-    message: 'It was deleted, perhaps on another phone.',
-  },
   fields: {
     make: 'Make',
     model: 'Model',

@@ -16,6 +16,4 @@ export default {
   readingTime: '{{minutes}} min read',
   reviewedOn: 'As of {{date}}',
   related: 'More on this topic',
-  missingTitle: 'Article not available',
-  missingMessage: 'This article is no longer part of the guide.',
 } satisfies typeof de

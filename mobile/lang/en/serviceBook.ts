@@ -27,11 +27,6 @@ export default {
     mileage: 'Kilometres',
     costs: 'Costs',
   },
-  missing: {
-    title: 'No longer here',
-    vehicle: 'This vehicle is no longer in your garage.',
-    entry: 'This entry was deleted.',
-  },
   entry: {
     title: 'Service entry',
     newTitle: 'New entry',

@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next'
 
 import Button from '@/components/Button'
 import ButtonRow from '@/components/ButtonRow'
-import EmptyState from '@/components/EmptyState'
-import LoadingState from '@/components/LoadingState'
+import MissingRecordScreen from '@/components/MissingRecordScreen'
 import Screen from '@/components/Screen'
 import { useAction } from '@/hooks/useAction'
 import { useRefresh } from '@/hooks/useRefresh'
@@ -59,19 +58,11 @@ const AppointmentDetailScreen = ({ navigation, route }: ScreenProps<'Appointment
 
   if (!appointment || !vehicle) {
     return (
-      <Screen title={t('calendar.detail.title')}>
-        {hasLoaded ? (
-          <EmptyState
-            icon="calendar-remove-outline"
-            tone="neutral"
-            title={t('calendar.missing.title')}
-            message={t('calendar.missing.message')}
-            action={{ label: t('common.close'), onPress: navigation.goBack }}
-          />
-        ) : (
-          <LoadingState refreshState={refreshState} />
-        )}
-      </Screen>
+      <MissingRecordScreen
+        title={t('calendar.detail.title')}
+        record="appointment"
+        refreshState={hasLoaded ? undefined : refreshState}
+      />
     )
   }
   return (

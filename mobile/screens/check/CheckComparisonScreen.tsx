@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import Card from '@/components/Card'
+import MissingRecordScreen from '@/components/MissingRecordScreen'
 import Screen from '@/components/Screen'
 import SectionHeading from '@/components/SectionHeading'
 import { CHECK_CATEGORIES } from '@/config/checklist'
@@ -11,7 +12,6 @@ import { STATUS_APPEARANCE, VERDICT_APPEARANCE } from '@/screens/check/checkAppe
 import ComparedCarSummary from '@/screens/check/ComparedCarSummary'
 import { CarBadge, Cells, CellText, ComparisonRow } from '@/screens/check/ComparisonTable'
 import type { ComparedCar } from '@/screens/check/ComparisonTable'
-import MissingCheckScreen from '@/screens/check/MissingCheckScreen'
 import StatusChart from '@/screens/check/StatusChart'
 import StatusCountList from '@/screens/check/StatusCountList'
 import { useChecks } from '@/stores/checks'
@@ -37,7 +37,7 @@ const CheckComparisonScreen = ({ navigation, route }: ScreenProps<'CheckComparis
     .map((check, index) => ({ letter: CAR_LETTERS.charAt(index), check, steps: listSteps(check) }))
 
   if (cars.length < MIN_COMPARED_COUNT) {
-    return <MissingCheckScreen />
+    return <MissingRecordScreen title={t('checks.name')} record="check" />
   }
   const isCompact = cars.length > MAX_WIDE_COLUMN_COUNT
 

@@ -7,10 +7,10 @@ import Button from '@/components/Button'
 import Card from '@/components/Card'
 import FilterChips from '@/components/FilterChips'
 import ListRow from '@/components/ListRow'
+import MissingRecordScreen from '@/components/MissingRecordScreen'
 import Screen from '@/components/Screen'
 import type { ScreenProps } from '@/navigation/types'
 import CategorySection from '@/screens/check/CategorySection'
-import MissingCheckScreen from '@/screens/check/MissingCheckScreen'
 import StatusChart from '@/screens/check/StatusChart'
 import StatusCountList from '@/screens/check/StatusCountList'
 import { useDeleteCheck, useFinishCheck } from '@/screens/check/useCheckActions'
@@ -43,7 +43,7 @@ const CheckOverviewScreen = ({ navigation, route }: ScreenProps<'CheckOverview'>
   const [filter, setFilter] = useState<Filter>('all')
 
   if (!check) {
-    return <MissingCheckScreen />
+    return <MissingRecordScreen title={t('checks.name')} record="check" />
   }
   const steps = listSteps(check)
   const counts = countStatuses(steps)

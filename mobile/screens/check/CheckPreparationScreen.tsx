@@ -4,10 +4,10 @@ import Banner from '@/components/Banner'
 import ButtonRow from '@/components/ButtonRow'
 import Card from '@/components/Card'
 import ListRow from '@/components/ListRow'
+import MissingRecordScreen from '@/components/MissingRecordScreen'
 import Screen from '@/components/Screen'
 import SectionHeading from '@/components/SectionHeading'
 import type { ScreenProps } from '@/navigation/types'
-import MissingCheckScreen from '@/screens/check/MissingCheckScreen'
 import { useCheck } from '@/stores/checks'
 import { getEquipment } from '@/utils/checks'
 
@@ -29,7 +29,7 @@ const CheckPreparationScreen = ({ navigation, route }: ScreenProps<'CheckPrepara
   const check = useCheck(checkId)
 
   if (!check) {
-    return <MissingCheckScreen />
+    return <MissingRecordScreen title={t('checks.name')} record="check" />
   }
   const { combustionEngine, chargingPort } = getEquipment(check)
 

@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native'
 import AppText from '@/components/AppText'
 import Button from '@/components/Button'
 import Card from '@/components/Card'
+import MissingRecordScreen from '@/components/MissingRecordScreen'
 import Screen from '@/components/Screen'
 import SectionHeading from '@/components/SectionHeading'
 import { useRefresh } from '@/hooks/useRefresh'
 import type { ScreenProps } from '@/navigation/types'
 import CategorySection from '@/screens/check/CategorySection'
 import CheckResultFooter from '@/screens/check/CheckResultFooter'
-import MissingCheckScreen from '@/screens/check/MissingCheckScreen'
 import StepRow from '@/screens/check/StepRow'
 import { useDeleteCheck, useReopenCheck } from '@/screens/check/useCheckActions'
 import VerdictCard from '@/screens/check/VerdictCard'
@@ -48,7 +48,7 @@ const CheckResultScreen = ({ route }: ScreenProps<'CheckResult'>) => {
   useRefresh(refreshDocuments)
 
   if (!check) {
-    return <MissingCheckScreen />
+    return <MissingRecordScreen title={t('checks.name')} record="check" />
   }
   const steps = listSteps(check)
   const { criticalDefects, otherDefects, notices } = groupFindings(steps)

@@ -3,6 +3,7 @@ import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
 import Button from '@/components/Button'
+import MissingRecordScreen from '@/components/MissingRecordScreen'
 import Screen from '@/components/Screen'
 import { useAction } from '@/hooks/useAction'
 import { useDiscardGuard } from '@/hooks/useDiscardGuard'
@@ -10,7 +11,6 @@ import { buildCheckInput, checkSchema } from '@/models/checkForm'
 import type { CheckSetup } from '@/models/checkForm'
 import type { ScreenProps } from '@/navigation/types'
 import CheckSetupFields from '@/screens/check/CheckSetupFields'
-import MissingCheckScreen from '@/screens/check/MissingCheckScreen'
 import { addCheck, updateCheck, useCheck } from '@/stores/checks'
 
 const CheckSetupScreen = ({ navigation, route }: ScreenProps<'CheckSetup'>) => {
@@ -33,7 +33,7 @@ const CheckSetupScreen = ({ navigation, route }: ScreenProps<'CheckSetup'>) => {
   })
 
   if (route.params && !check) {
-    return <MissingCheckScreen />
+    return <MissingRecordScreen title={t('checks.name')} record="check" />
   }
   return (
     <Screen

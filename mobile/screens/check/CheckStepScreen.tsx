@@ -5,11 +5,11 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 
 import AppText from '@/components/AppText'
 import ButtonRow from '@/components/ButtonRow'
+import MissingRecordScreen from '@/components/MissingRecordScreen'
 import ProgressBar from '@/components/ProgressBar'
 import Screen from '@/components/Screen'
 import type { ScreenProps } from '@/navigation/types'
 import CheckStepCard from '@/screens/check/CheckStepCard'
-import MissingCheckScreen from '@/screens/check/MissingCheckScreen'
 import { useFinishCheck } from '@/screens/check/useCheckActions'
 import { setCurrentItemKey, useCheck, useCurrentItemKey } from '@/stores/checks'
 import { countAnswered, findCurrentIndex, listSteps } from '@/utils/checks'
@@ -27,7 +27,7 @@ const CheckStepScreen = ({ navigation, route }: ScreenProps<'CheckStep'>) => {
   const step = steps[stepIndex]
 
   if (!check || !step) {
-    return <MissingCheckScreen />
+    return <MissingRecordScreen title={t('checks.name')} record="check" />
   }
   const previousStep = steps[stepIndex - 1]
   const nextStep = steps[stepIndex + 1]

@@ -1,9 +1,7 @@
 import { useCallback } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import EmptyState from '@/components/EmptyState'
-import LoadingState from '@/components/LoadingState'
-import Screen from '@/components/Screen'
+import MissingRecordScreen from '@/components/MissingRecordScreen'
 import { useLiveContract } from '@/hooks/useLiveContract'
 import { useRefresh } from '@/hooks/useRefresh'
 import type { ScreenProps } from '@/navigation/types'
@@ -16,7 +14,7 @@ import {
   useIsContractGone,
 } from '@/stores/contracts'
 
-const ContractEditorScreen = ({ navigation, route }: ScreenProps<'ContractEditor'>) => {
+const ContractEditorScreen = ({ route }: ScreenProps<'ContractEditor'>) => {
   const { t } = useTranslation()
   const { contractId } = route.params
   const catalogue = useCatalogue()
@@ -31,19 +29,11 @@ const ContractEditorScreen = ({ navigation, route }: ScreenProps<'ContractEditor
     return <ContractEditor key={contractId} params={route.params} catalogue={catalogue} />
   }
   return (
-    <Screen title={t('contract.title')}>
-      {isGone ? (
-        <EmptyState
-          icon="file-remove-outline"
-          tone="neutral"
-          title={t('contract.gone.title')}
-          message={t('contract.gone.message')}
-          action={{ label: t('contract.gone.action'), onPress: () => navigation.popToTop() }}
-        />
-      ) : (
-        <LoadingState refreshState={refreshState} />
-      )}
-    </Screen>
+    <MissingRecordScreen
+      title={t('contract.title')}
+      record="contract"
+      refreshState={isGone ? undefined : refreshState}
+    />
   )
 }
 

@@ -2,8 +2,7 @@ import { useCallback, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import Button from '@/components/Button'
-import EmptyState from '@/components/EmptyState'
-import LoadingState from '@/components/LoadingState'
+import MissingRecordScreen from '@/components/MissingRecordScreen'
 import PdfPreview from '@/components/PdfPreview'
 import Screen from '@/components/Screen'
 import { useAction } from '@/hooks/useAction'
@@ -52,25 +51,17 @@ const DocumentView = ({ document, onClose }: DocumentViewProps) => {
   )
 }
 
-const MissingDocument = ({ onClose }: Pick<DocumentViewProps, 'onClose'>) => {
+const MissingDocument = () => {
   const { t } = useTranslation()
   const refreshState = useRefresh(refreshDocuments)
   const hasLoaded = useHasLoadedDocuments()
 
   return (
-    <Screen title={t('documents.document')}>
-      {hasLoaded ? (
-        <EmptyState
-          icon="file-question-outline"
-          tone="neutral"
-          title={t('documents.missing.title')}
-          message={t('documents.missing.message')}
-          action={{ label: t('common.done'), onPress: onClose }}
-        />
-      ) : (
-        <LoadingState refreshState={refreshState} />
-      )}
-    </Screen>
+    <MissingRecordScreen
+      title={t('documents.document')}
+      record="document"
+      refreshState={hasLoaded ? undefined : refreshState}
+    />
   )
 }
 
@@ -88,7 +79,7 @@ const DocumentViewerScreen = ({ navigation, route }: ScreenProps<'DocumentViewer
   return document ? (
     <DocumentView document={document} onClose={navigation.goBack} />
   ) : (
-    <MissingDocument onClose={navigation.goBack} />
+    <MissingDocument />
   )
 }
 

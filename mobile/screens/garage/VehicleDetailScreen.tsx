@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
-import EmptyState from '@/components/EmptyState'
+import MissingRecordScreen from '@/components/MissingRecordScreen'
 import Screen from '@/components/Screen'
 import { useRefresh } from '@/hooks/useRefresh'
 import type { ScreenProps } from '@/navigation/types'
@@ -21,17 +21,7 @@ const VehicleDetailScreen = ({ navigation, route }: ScreenProps<'VehicleDetail'>
   const openForm = (): void => navigation.navigate('VehicleForm', { vehicleId })
 
   if (!vehicle) {
-    return (
-      <Screen title={t('common.tabs.Garage')}>
-        <EmptyState
-          icon="car-off"
-          tone="neutral"
-          title={t('garage.missing.title')}
-          message={t('garage.missing.message')}
-          action={{ label: t('common.close'), onPress: navigation.goBack }}
-        />
-      </Screen>
-    )
+    return <MissingRecordScreen title={t('common.tabs.Garage')} record="vehicle" />
   }
   return (
     <Screen

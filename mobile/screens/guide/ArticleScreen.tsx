@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import AppText from '@/components/AppText'
-import EmptyState from '@/components/EmptyState'
+import MissingRecordScreen from '@/components/MissingRecordScreen'
 import Pill from '@/components/Pill'
 import Screen from '@/components/Screen'
 import { useLocale } from '@/hooks/useLocale'
@@ -26,16 +26,7 @@ const ArticleScreen = ({ navigation, route }: ScreenProps<'Article'>) => {
 
   // A refresh can remove the open article.
   if (!article) {
-    return (
-      <Screen title={t('common.tabs.Guide')} banner={null}>
-        <EmptyState
-          icon="book-open-page-variant-outline"
-          title={t('guide.missingTitle')}
-          message={t('guide.missingMessage')}
-          action={{ label: t('guide.showAll'), onPress: navigation.goBack }}
-        />
-      </Screen>
-    )
+    return <MissingRecordScreen title={t('common.tabs.Guide')} record="article" />
   }
 
   const { topic } = article

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next'
 
 import Banner from '@/components/Banner'
 import ButtonRow from '@/components/ButtonRow'
+import MissingRecordScreen from '@/components/MissingRecordScreen'
 import RecordList from '@/components/RecordList'
 import Screen from '@/components/Screen'
 import { useRefresh } from '@/hooks/useRefresh'
 import { requirePremium } from '@/navigation/requirePremium'
 import type { ScreenProps } from '@/navigation/types'
-import MissingRecordScreen from '@/screens/serviceBook/MissingRecordScreen'
 import ServiceEntryRow from '@/screens/serviceBook/ServiceEntryRow'
 import ServiceSummaryCard from '@/screens/serviceBook/ServiceSummaryCard'
 import { useServiceBookActions } from '@/screens/serviceBook/useServiceBookActions'
@@ -57,7 +57,7 @@ const ServiceBookScreen = ({ route }: ScreenProps<'ServiceBook'>) => {
         hasEntries
           ? [
               {
-                icon: 'export-variant',
+                icon: 'share-variant-outline',
                 label: t('serviceBook.export.title'),
                 onPress: exportHistory,
               },

@@ -5,11 +5,11 @@ import AppText from '@/components/AppText'
 import AttachmentGrid from '@/components/attachments/AttachmentGrid'
 import Button from '@/components/Button'
 import Card from '@/components/Card'
+import MissingRecordScreen from '@/components/MissingRecordScreen'
 import Screen from '@/components/Screen'
 import WriteStatus from '@/components/WriteStatus'
 import { useAction } from '@/hooks/useAction'
 import type { ScreenProps } from '@/navigation/types'
-import MissingRecordScreen from '@/screens/serviceBook/MissingRecordScreen'
 import PreviousOwnerPill from '@/screens/serviceBook/PreviousOwnerPill'
 import StatisticRow from '@/screens/serviceBook/StatisticRow'
 import type { ServiceEntry } from '@/services/serviceEntryService'
@@ -41,7 +41,7 @@ const ServiceEntryScreen = ({ navigation, route }: ScreenProps<'ServiceEntry'>) 
   })
 
   if (!entry) {
-    return <MissingRecordScreen title={t('serviceBook.entry.title')} record="entry" />
+    return <MissingRecordScreen title={t('serviceBook.entry.title')} record="serviceEntry" />
   }
   const [firstLine, ...otherLines] = entry.description.split('\n')
   const statistics = [

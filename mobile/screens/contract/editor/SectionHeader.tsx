@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next'
-import { Pressable, View } from 'react-native'
 
+import AccordionHeader from '@/components/AccordionHeader'
 import AppText from '@/components/AppText'
 import Icon from '@/components/Icon'
-import { createThemedStyles } from '@/hooks/useTheme'
 import { useEditor } from '@/screens/contract/editor/editorContext'
 import ProgressPie from '@/screens/contract/editor/ProgressPie'
 import { useMissingFields } from '@/screens/contract/editor/useMissingFields'
@@ -33,7 +32,6 @@ interface SectionHeaderProps {
 
 const SectionHeader = ({ section, isOpen, onPress }: SectionHeaderProps) => {
   const { t } = useTranslation()
-  const styles = useStyles()
   const missingFields = useMissingFields().filter((field) => field.section === section)
   const state = useContractSelector(useEditor().contractId, (contract) => ({
     ...contract.sectionProgress.find((progress) => progress.section === section),
@@ -68,42 +66,29 @@ const SectionHeader = ({ section, isOpen, onPress }: SectionHeaderProps) => {
       : t('contract.section.missing', { count })
   }
 
+  const renderProgress = () => {
+    if (count === 0) {
+      return <Icon name="check-circle" tone="ok" size={26} />
+    }
+    if (isDeferred) {
+      return <Icon name="clock-outline" size={26} />
+    }
+    return (
+      <ProgressPie
+        progress={1 - count / Math.max(requiredCount, count)}
+        tone={soleRole ?? 'neutral'}
+      />
+    )
+  }
+
   return (
-    <Pressable
-      role="button"
-      aria-expanded={isOpen}
-      onPress={onPress}
-      style={({ pressed }) => [styles.header, pressed && styles.pressed]}
-    >
-      {count === 0 && <Icon name="check-circle" tone="ok" size={26} />}
-      {count > 0 && isDeferred && <Icon name="clock-outline" size={26} />}
-      {count > 0 && !isDeferred && (
-        <ProgressPie
-          progress={1 - count / Math.max(requiredCount, count)}
-          tone={soleRole ?? 'neutral'}
-        />
-      )}
-      <View style={styles.texts}>
-        <AppText variant="bodyStrong">{t(`contractFields.sections.${section}`)}</AppText>
-        <AppText variant="caption" isSecondary numberOfLines={2}>
-          {getStatus()}
-        </AppText>
-      </View>
-      <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} />
-    </Pressable>
+    <AccordionHeader leading={renderProgress()} isExpanded={isOpen} onPress={onPress}>
+      <AppText variant="bodyStrong">{t(`contractFields.sections.${section}`)}</AppText>
+      <AppText variant="caption" isSecondary numberOfLines={2}>
+        {getStatus()}
+      </AppText>
+    </AccordionHeader>
   )
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: 16,
-    paddingVertical: 12,
-  },
-  pressed: { backgroundColor: colors.pressed },
-  texts: { flex: 1 },
-}))
 
 export default SectionHeader
