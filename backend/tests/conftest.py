@@ -1,15 +1,10 @@
-import asyncio
 import secrets
-import socket
 from concurrent.futures import ThreadPoolExecutor
-from contextlib import ExitStack, asynccontextmanager, contextmanager
-from dataclasses import dataclass
-from uuid import UUID, uuid4
+from contextlib import ExitStack, contextmanager
+from uuid import uuid4
 
-import httpx
 import pytest
 import socketio
-import uvicorn
 from alembic import command
 from hypothesis import settings as hypothesis_settings
 from limits.aio.storage import MemoryStorage
@@ -22,8 +17,9 @@ from handschlag.models.base import Base
 from handschlag.services.auth_sessions import create_auth_session
 from handschlag.services.users import get_or_create_user
 from handschlag.settings import Settings
-from tests.databases import create_temporary_database, get_alembic_config
-from tests.tiers import get_premium_expiry
+from tests.support.clients import Account, create_client, serve_app
+from tests.support.databases import create_temporary_database, get_alembic_config
+from tests.support.tiers import get_premium_expiry
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
@@ -35,20 +31,6 @@ class RecordingMailer:
 
     async def send_mail(self, mail):
         self.mails.append(mail)
-
-
-@dataclass
-class Account:
-    user_id: UUID
-    email: str
-    token: str
-    client: httpx.AsyncClient
-
-
-def create_client(app, headers=None):
-    return httpx.AsyncClient(
-        transport=httpx.ASGITransport(app), base_url="http://test", headers=headers
-    )
 
 
 @pytest.fixture(scope="session")
@@ -160,17 +142,6 @@ def record_statements(context):
         event.remove(context.engine.sync_engine, "before_cursor_execute", append_statement)
 
     return collect_statements
-
-
-@asynccontextmanager
-async def serve_app(app):
-    """Serves `app` on a loopback port, for clients that need a real socket."""
-    listener = socket.create_server(("127.0.0.1", 0))
-    server = uvicorn.Server(uvicorn.Config(app, log_level="warning", lifespan="off"))
-    serve_task = asyncio.create_task(server.serve([listener]))
-    yield f"http://127.0.0.1:{listener.getsockname()[1]}"
-    server.should_exit = True
-    await serve_task
 
 
 @pytest.fixture

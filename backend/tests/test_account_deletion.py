@@ -2,29 +2,28 @@ import asyncio
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import func, select
 
 from handschlag.clock import get_current_time
 from handschlag.database import open_transaction
 from handschlag.models.base import Base
 from handschlag.models.subscription import Subscription
-from tests.contracts.support import (
-    COMPLETE_VALUES,
-    Peer,
-    add_guest,
-    create_host,
-    fill_fields,
-    sign_all,
+from tests.contracts.sample_values import COMPLETE_VALUES
+from tests.contracts.support import Peer, add_guest, create_host, fill_fields, sign_all
+from tests.support.rows import count_rows
+from tests.support.sample_files import (
+    PDF_BYTES,
+    list_stored_files,
+    upload_attachment,
+    upload_document,
 )
-from tests.sample_files import PDF_BYTES, list_stored_files, upload_attachment, upload_document
-from tests.sample_records import (
+from tests.support.sample_records import (
     create_passkey,
     create_vehicle,
     list_items,
     post_appointment,
     post_check,
 )
-from tests.service_histories import (
+from tests.support.service_histories import (
     create_entry_with_files,
     create_transfer_code,
     redeem_code,
@@ -33,11 +32,7 @@ from tests.service_histories import (
 
 
 async def count_rows_by_table(context):
-    async with open_transaction(context.engine) as session:
-        return {
-            table.name: await session.scalar(select(func.count()).select_from(table))
-            for table in Base.metadata.sorted_tables
-        }
+    return {table.name: await count_rows(context, table) for table in Base.metadata.sorted_tables}
 
 
 async def delete_account(account):

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.sample_records import (
+from tests.support.sample_records import (
     build_appointment_body,
     create_vehicle,
     list_items,

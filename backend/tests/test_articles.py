@@ -46,7 +46,9 @@ def test_both_locales_have_the_same_articles_and_review_dates():
 
 
 def test_every_file_is_served_under_its_own_id():
-    served_keys = {(a.id, a.locale) for a in load_articles("de") + load_articles("en")}
+    served_keys = {
+        (article.id, article.locale) for article in load_articles("de") + load_articles("en")
+    }
 
     assert len(served_keys) == len(list(ARTICLE_DIRECTORY.rglob("*.md")))
 

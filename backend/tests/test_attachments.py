@@ -7,9 +7,9 @@ import pytest
 from PIL import ExifTags, Image
 from sqlalchemy import update
 
-from handschlag.database import open_transaction
 from handschlag.models.attachment import Attachment
-from tests.sample_files import PDF_BYTES, create_image, list_stored_files, upload_attachment
+from tests.support.rows import execute_statement
+from tests.support.sample_files import PDF_BYTES, create_image, list_stored_files, upload_attachment
 
 MEGABYTE = 1024 * 1024
 
@@ -76,11 +76,16 @@ async def test_pdf_receipt_is_stored_unchanged(account):
     assert response.content == PDF_BYTES
 
 
-async def test_file_name_is_returned_and_stays_out_of_the_path(account, settings):
+async def test_file_name_is_returned_as_sent(account):
     response = await upload_attachment(account, PDF_BYTES, kind="receipt", fileName="../Öl.pdf")
 
-    [path] = list_stored_files(settings)
     assert response.json()["fileName"] == "../Öl.pdf"
+
+
+async def test_storage_path_omits_the_file_name(account, settings):
+    await upload_attachment(account, PDF_BYTES, kind="receipt", fileName="../Öl.pdf")
+
+    [path] = list_stored_files(settings)
     assert path.parent.name == str(account.user_id)
     assert path.name.isalnum()
 
@@ -139,8 +144,7 @@ async def test_another_user_cannot_download(account, create_account):
 
 async def test_upload_beyond_the_account_quota_is_refused(account, context, settings):
     await upload_attachment(account)
-    async with open_transaction(context.engine) as session:
-        await session.execute(update(Attachment).values(size_bytes=2 * 1024**3 - 1))
+    await execute_statement(context, update(Attachment).values(size_bytes=2 * 1024**3 - 1))
 
     response = await upload_attachment(account)
 

@@ -8,7 +8,6 @@ import pytest
 from sqlalchemy import func, select, update
 
 from handschlag.clock import get_current_time
-from handschlag.database import open_transaction
 from handschlag.models.attachment import Attachment
 from handschlag.models.auth import AuthSession, SignInCode
 from handschlag.models.contract import Contract
@@ -16,9 +15,10 @@ from handschlag.models.passkey import PasskeyChallenge
 from handschlag.models.transfer import HistoryTransfer
 from handschlag.services.cleanup import delete_expired_records
 from tests.contracts.support import create_host
-from tests.sample_files import list_stored_files, upload_attachment
-from tests.sample_records import create_vehicle
-from tests.service_histories import create_entry_with_files, create_transfer_code
+from tests.support.rows import execute_statement, fetch_scalar
+from tests.support.sample_files import list_stored_files, upload_attachment
+from tests.support.sample_records import create_vehicle
+from tests.support.service_histories import create_entry_with_files, create_transfer_code
 
 # The column that decides when each kind of record expires.
 EXPIRY_COLUMNS = [
@@ -41,14 +41,12 @@ for entry in celery_app.conf.beat_schedule.values():
 
 
 async def count_values(context, column):
-    async with open_transaction(context.engine) as session:
-        return await session.scalar(select(func.count(column)))
+    return await fetch_scalar(context, select(func.count(column)))
 
 
 async def backdate_rows(context, column):
-    async with open_transaction(context.engine) as session:
-        past_time = get_current_time() - timedelta(days=365)
-        await session.execute(update(column.class_).values({column: past_time}))
+    past_time = get_current_time() - timedelta(days=365)
+    await execute_statement(context, update(column.class_).values({column: past_time}))
 
 
 async def run_beat_schedule(settings):

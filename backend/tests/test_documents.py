@@ -3,8 +3,8 @@ from uuid import uuid4
 
 import pytest
 
-from tests.sample_files import PDF_BYTES, create_image, list_stored_files, upload_document
-from tests.tiers import set_tier
+from tests.support.sample_files import PDF_BYTES, create_image, list_stored_files, upload_document
+from tests.support.tiers import set_tier
 
 
 async def test_saved_document_is_listed(owner):
@@ -75,9 +75,9 @@ async def test_delete_removes_only_that_file(owner, settings):
 @pytest.mark.parametrize(("method", "suffix"), [("GET", "/file"), ("DELETE", "")])
 async def test_another_users_document_is_not_found(owner, create_account, method, suffix):
     document = (await upload_document(owner)).json()
-    stranger = await create_account("premium")
+    other_user = await create_account("premium")
 
-    response = await stranger.client.request(method, f"/documents/{document['id']}{suffix}")
+    response = await other_user.client.request(method, f"/documents/{document['id']}{suffix}")
 
     assert response.status_code == 404
 

@@ -5,8 +5,8 @@ from uuid import uuid4
 import pytest
 
 from tests.contracts.support import create_host
-from tests.sample_records import create_vehicle
-from tests.service_histories import post_entry
+from tests.support.sample_records import create_vehicle
+from tests.support.service_histories import post_entry
 
 MEGABYTE = 1024 * 1024
 MULTIPART_TYPE = "multipart/form-data; boundary=x"
@@ -36,27 +36,22 @@ class OversizedBody:
             yield bytes(MEGABYTE)
 
 
-@pytest.fixture
-async def account(create_account):
-    return await create_account("premium")
-
-
 @body_limits
-async def test_declared_oversized_body_is_refused_unread(account, path, content_type, megabytes):
+async def test_declared_oversized_body_is_refused_unread(owner, path, content_type, megabytes):
     body = OversizedBody(megabytes + 1)
     headers = {"Content-Type": content_type, "Content-Length": str(body.megabytes * MEGABYTE)}
 
-    response = await account.client.post(path, content=body, headers=headers)
+    response = await owner.client.post(path, content=body, headers=headers)
 
     assert (response.status_code, body.read_megabytes) == (413, 0)
     assert f" {megabytes} MB" in response.json()["message"]
 
 
 @body_limits
-async def test_chunked_body_is_read_only_up_to_the_limit(account, path, content_type, megabytes):
+async def test_chunked_body_is_read_only_up_to_the_limit(owner, path, content_type, megabytes):
     body = OversizedBody(megabytes + 10)
 
-    response = await account.client.post(path, content=body, headers={"Content-Type": content_type})
+    response = await owner.client.post(path, content=body, headers={"Content-Type": content_type})
 
     assert response.status_code == 413
     assert body.read_megabytes <= megabytes + 1
@@ -71,15 +66,15 @@ async def test_chunked_body_is_read_only_up_to_the_limit(account, path, content_
     ],
     ids=["single-line text", "multi-line text", "attachments"],
 )
-async def test_service_entry_above_a_limit_is_refused(account, fields, expected_text):
-    response = await post_entry(account, await create_vehicle(account), **fields)
+async def test_service_entry_above_a_limit_is_refused(owner, fields, expected_text):
+    response = await post_entry(owner, await create_vehicle(owner), **fields)
 
     assert response.status_code == 422
     assert expected_text in response.json()["message"]
 
 
-async def test_signature_above_the_point_limit_is_refused(context, account):
-    host = await create_host(context, account, mode="solo")
+async def test_signature_above_the_point_limit_is_refused(context, owner):
+    host = await create_host(context, owner, mode="solo")
 
     response = await host.sign(strokes=[[[index, 0] for index in range(10_001)]])
 
@@ -87,7 +82,7 @@ async def test_signature_above_the_point_limit_is_refused(context, account):
     assert "10000 points" in response.json()["message"]
 
 
-async def test_page_size_above_the_limit_is_refused(account):
-    response = await account.client.get("/vehicles", params={"limit": 2001})
+async def test_page_size_above_the_limit_is_refused(owner):
+    response = await owner.client.get("/vehicles", params={"limit": 2001})
 
     assert (response.status_code, response.json()["message"]) == (422, "The maximum is 2000.")

@@ -2,7 +2,7 @@ from concurrent.futures import ThreadPoolExecutor
 
 from alembic import command
 
-from tests.databases import get_alembic_config
+from tests.support.databases import get_alembic_config
 
 
 def test_migrations_produce_the_schema_of_the_models(database_url):

@@ -1,14 +1,14 @@
 import asyncio
 
 import pytest
-from sqlalchemy import func, select, update
+from sqlalchemy import update
 from webauthn.helpers import bytes_to_base64url
 
 from handschlag.clock import get_current_time
-from handschlag.database import open_transaction
 from handschlag.models.passkey import PasskeyChallenge
 from handschlag.services import passkeys
-from tests.authenticator import USER_PRESENT, Authenticator
+from tests.support.authenticator import USER_PRESENT, Authenticator
+from tests.support.rows import count_rows, execute_statement
 
 ANDROID_FINGERPRINT = ":".join(["FB"] * 32)
 ANDROID_ORIGIN = "android:apk-key-hash:-_v7-_v7-_v7-_v7-_v7-_v7-_v7-_v7-_v7-_v7-_s"
@@ -18,7 +18,7 @@ async def create_credential(account, authenticator):
     return authenticator.create_credential((await account.client.post("/passkeys/options")).json())
 
 
-async def register(account, credential):
+async def post_passkey(account, credential):
     body = {"credential": credential, "deviceName": "Pixel 9"}
     return await account.client.post("/passkeys", json=body)
 
@@ -36,15 +36,16 @@ async def sign_in(client, assertion):
 
 
 async def expire_challenges(context):
-    async with open_transaction(context.engine) as session:
-        await session.execute(update(PasskeyChallenge).values(expires_at=get_current_time()))
+    await execute_statement(context, update(PasskeyChallenge).values(expires_at=get_current_time()))
 
 
 @pytest.fixture
 async def authenticator(account):
     """Holds a passkey of `account`."""
     authenticator = Authenticator()
-    (await register(account, await create_credential(account, authenticator))).raise_for_status()
+    (
+        await post_passkey(account, await create_credential(account, authenticator))
+    ).raise_for_status()
     return authenticator
 
 
@@ -98,8 +99,7 @@ async def test_new_challenge_deletes_expired_ones(guest_client, context):
 
     await guest_client.post("/auth/passkey/options")
 
-    async with open_transaction(context.engine) as session:
-        assert await session.scalar(select(func.count()).select_from(PasskeyChallenge)) == 1
+    assert await count_rows(context, PasskeyChallenge) == 1
 
 
 @pytest.mark.parametrize(
@@ -162,7 +162,7 @@ async def test_another_user_cannot_list_a_passkey(authenticator, create_account)
 async def test_registration_challenge_belongs_to_its_user(account, create_account):
     credential = await create_credential(account, Authenticator())
 
-    response = await register(await create_account(), credential)
+    response = await post_passkey(await create_account(), credential)
 
     assert response.json()["errorCode"] == "passkeyChallengeExpired"
 
@@ -177,7 +177,9 @@ async def test_registration_options_exclude_existing_passkeys(account, authentic
 async def test_credential_registers_once(authenticator, create_account):
     other_account = await create_account()
 
-    response = await register(other_account, await create_credential(other_account, authenticator))
+    response = await post_passkey(
+        other_account, await create_credential(other_account, authenticator)
+    )
 
     assert response.json()["errorCode"] == "passkeyExists"
 
@@ -188,7 +190,7 @@ async def test_malformed_registration_is_refused(account, field, value):
     credential = await create_credential(account, Authenticator())
     credential["response"][field] = value
 
-    response = await register(account, credential)
+    response = await post_passkey(account, credential)
 
     assert response.json()["errorCode"] == "passkeyInvalid"
 
@@ -207,23 +209,3 @@ async def test_passkeys_are_refused_without_a_domain(guest_client, settings):
     response = await guest_client.post("/auth/passkey/options")
 
     assert response.json()["errorCode"] == "passkeysNotConfigured"
-
-
-async def test_apple_association_names_the_app(guest_client, settings):
-    settings.apple_team_id = "ABCDE12345"
-
-    response = await guest_client.get("/.well-known/apple-app-site-association")
-
-    assert response.json() == {"webcredentials": {"apps": ["ABCDE12345.de.handschlag.app"]}}
-
-
-async def test_asset_links_name_the_signing_certificate(guest_client, settings):
-    settings.android_certificate_fingerprints = [ANDROID_FINGERPRINT]
-
-    [statement] = (await guest_client.get("/.well-known/assetlinks.json")).json()
-
-    assert statement["target"] == {
-        "namespace": "android_app",
-        "package_name": "de.handschlag.app",
-        "sha256_cert_fingerprints": [ANDROID_FINGERPRINT],
-    }

@@ -3,10 +3,10 @@ from uuid import UUID, uuid4
 
 import pytest
 
-from tests.sample_files import list_stored_files, upload_attachment
-from tests.sample_records import create_vehicle, list_items
-from tests.service_histories import create_entry_with_files, post_entry
-from tests.tiers import set_tier
+from tests.support.sample_files import list_stored_files, upload_attachment
+from tests.support.sample_records import create_vehicle, list_items
+from tests.support.service_histories import create_entry_with_files, post_entry
+from tests.support.tiers import set_tier
 
 
 @pytest.fixture
@@ -153,9 +153,9 @@ async def test_list_takes_one_statement_after_authentication(
 @pytest.mark.parametrize("method", ["GET", "PATCH", "DELETE"])
 async def test_entry_of_another_user_is_not_found(create_account, owner, vehicle_id, method):
     entry = (await post_entry(owner, vehicle_id)).json()
-    other = await create_account("premium")
+    other_user = await create_account("premium")
 
-    response = await other.client.request(method, f"/service-entries/{entry['id']}", json={})
+    response = await other_user.client.request(method, f"/service-entries/{entry['id']}", json={})
 
     assert response.status_code == 404
 

@@ -9,9 +9,9 @@ from handschlag.database import open_transaction
 from handschlag.models.attachment import Attachment
 from handschlag.services.attachments import copy_attachments, delete_unclaimed_attachments
 from handschlag.services.storage import delete_all_unreferenced_files
-from tests.sample_files import list_stored_files, upload_attachment
-from tests.sample_records import create_vehicle
-from tests.service_histories import create_entry_with_files, post_entry
+from tests.support.sample_files import list_stored_files, upload_attachment
+from tests.support.sample_records import create_vehicle
+from tests.support.service_histories import create_entry_with_files, post_entry
 
 
 async def run_cleanup_after(context, day_count):

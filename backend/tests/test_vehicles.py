@@ -4,7 +4,12 @@ from pathlib import Path
 
 import pytest
 
-from tests.sample_records import build_vehicle_body, list_items, post_appointment, post_vehicle
+from tests.support.sample_records import (
+    build_vehicle_body,
+    list_items,
+    post_appointment,
+    post_vehicle,
+)
 
 # The app's form is tested against the same table.
 VEHICLE_VALUES = json.loads((Path(__file__).parent / "vehicle_values.json").read_text("utf-8"))

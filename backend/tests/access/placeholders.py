@@ -3,16 +3,17 @@
 import re
 from uuid import uuid4
 
-from tests.contracts.support import COMPLETE_VALUES, add_guest, create_host, fill_fields, sign_all
-from tests.sample_files import upload_attachment, upload_document
-from tests.sample_records import (
+from tests.contracts.sample_values import COMPLETE_VALUES
+from tests.contracts.support import add_guest, create_host, fill_fields, sign_all
+from tests.support.sample_files import upload_attachment, upload_document
+from tests.support.sample_records import (
     create_passkey,
     create_vehicle,
     get_id,
     post_appointment,
     post_check,
 )
-from tests.service_histories import create_transfer_code, post_entry, send_history
+from tests.support.service_histories import create_transfer_code, post_entry, send_history
 
 PLACEHOLDER_PATTERN = re.compile(r"\{(\w+)\}")
 

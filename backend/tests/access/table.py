@@ -2,9 +2,9 @@
 
 from dataclasses import dataclass
 
-from tests.contracts.support import STROKES
-from tests.sample_files import PDF_BYTES, create_image
-from tests.sample_records import APPOINTMENT_FIELDS, CHECK_FIELDS
+from tests.contracts.sample_values import STROKES
+from tests.support.sample_files import PDF_BYTES, create_image
+from tests.support.sample_records import APPOINTMENT_FIELDS, CHECK_FIELDS
 
 # The refusal that each tier receives. A tier that is not named is admitted.
 PUBLIC = {}

@@ -6,7 +6,7 @@ from fastapi.routing import iter_route_contexts
 from handschlag.main import create_api
 from tests.access.placeholders import PLACEHOLDER_PATTERN, Placeholders
 from tests.access.table import RULES
-from tests.tiers import set_tier
+from tests.support.tiers import set_tier
 
 RECORD_RULES = [rule for rule in RULES if PLACEHOLDER_PATTERN.search(rule.route)]
 

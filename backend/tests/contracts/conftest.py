@@ -1,15 +1,7 @@
 import pytest
 
-from tests.contracts.support import (
-    COMPLETE_VALUES,
-    LATER_HANDOVER_VALUES,
-    Party,
-    Peer,
-    add_guest,
-    create_host,
-    fill_fields,
-    sign_all,
-)
+from tests.contracts.sample_values import COMPLETE_VALUES, LATER_HANDOVER_VALUES
+from tests.contracts.support import Party, Peer, add_guest, create_host, fill_fields, sign_all
 
 
 @pytest.fixture
@@ -25,7 +17,7 @@ async def buyer(seller, create_account):
 
 
 @pytest.fixture
-async def stranger(context, seller, create_account):
+async def non_party(context, seller, create_account):
     return Party(context, await create_account("premium"), seller.contract_id, "buyer")
 
 

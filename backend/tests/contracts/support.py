@@ -1,75 +1,19 @@
-"""A party's view of one contract, and complete sample values."""
+"""A party's requests and socket events for one contract."""
 
 import asyncio
 from collections import defaultdict
 from dataclasses import dataclass
 from uuid import uuid4
 
-from sqlalchemy import delete
-
 from handschlag.clock import get_current_time
 from handschlag.content.contracts.catalogue import FIELD_BY_KEY
 from handschlag.context import AppContext
-from handschlag.database import open_transaction
-from handschlag.models.user import User
 from handschlag.schemas.contracts.events import FieldUpdateRequest
 from handschlag.services.contracts.field_updates import update_field
-from handschlag.services.contracts.lifecycle import release_user_contracts
-from tests.conftest import Account
+from tests.contracts.sample_values import STROKES
+from tests.support.clients import Account
 
 EVENT_TIMEOUT_SECONDS = 10
-STROKES = [[[10, 10], [160, 110], [310, 40]]]
-
-PURCHASE_VALUES = {
-    "seller.firstName": "Şeyma",
-    "seller.lastName": "Yıldız",
-    "seller.street": "Ahornweg 2",
-    "seller.postalCode": "04109",
-    "seller.city": "Leipzig",
-    "seller.dateOfBirth": "1981-02-17",
-    "seller.isPrivateSale": "yes",
-    "seller.isRegisteredKeeper": "yes",
-    "buyer.firstName": "Łucja",
-    "buyer.lastName": "Żak",
-    "buyer.street": "Hafenstraße 9",
-    "buyer.postalCode": "18055",
-    "buyer.city": "Rostock",
-    "buyer.dateOfBirth": "1992-08-30",
-    "vehicle.make": "Volkswagen",
-    "vehicle.model": "Polo",
-    "vehicle.vin": " wvwzzz1kz aw123456 ",
-    "vehicle.isRegistered": "yes",
-    "vehicle.plate": "L-SY 81",
-    "vehicle.registrationCertificateNumber": "AB123456",
-    "vehicle.firstRegistrationMonth": "2018-06",
-    "vehicle.nextInspectionMonth": "2096-02",
-    "vehicle.odometerKm": "80.000",
-    "vehicle.mileageAccuracy": "asShown",
-    "payment.price": "12,500",
-    "payment.method": "cash",
-    "condition.isSoleOwner": "yes",
-    "condition.hadAccidentDuringOwnership": "no",
-    "condition.hasKnownDefects": "no",
-    "condition.hadAccidentBeforeOwnership": "unknown",
-    "condition.hadOtherDamage": "no",
-    "condition.hasOriginalEngine": "yes",
-    "condition.hadCommercialUse": "no",
-    "condition.isImport": "no",
-    "condition.keeperCount": "2",
-}
-HANDOVER_VALUES = {
-    "handover.handedOverAt": "2027-01-13T17:30",
-    "handover.odometerKm": "80.040",
-    "handover.receivedAmount": "12500",
-    "handover.keyCount": "2",
-    "handover.receivedDocuments": "serviceBook,registrationPart1,registrationPart2",
-}
-COMPLETE_VALUES = PURCHASE_VALUES | HANDOVER_VALUES | {"agreements.handoverTiming": "now"}
-LATER_HANDOVER_VALUES = PURCHASE_VALUES | {
-    "payment.deposit": "500",
-    "agreements.handoverTiming": "later",
-    "agreements.plannedHandoverDate": "2027-01-13",
-}
 
 
 @dataclass
@@ -106,9 +50,7 @@ class Party:
         return await self.request("POST", "/signatures", json=body)
 
     async def delete_account(self):
-        async with open_transaction(self.context.engine) as session:
-            await release_user_contracts(self.context, session, self.account.user_id)
-            await session.execute(delete(User).where(User.id == self.account.user_id))
+        (await self.account.client.delete("/account")).raise_for_status()
 
 
 class Peer:
@@ -175,10 +117,6 @@ async def sign_all(*parties, stage="purchase"):
         (await party.sign(stage)).raise_for_status()
 
 
-def get_error(response):
-    return response.status_code, response.json()["errorCode"]
-
-
 def get_texts(content):
     """Return the text of every block by key."""
     return {
@@ -186,3 +124,7 @@ def get_texts(content):
         for group in content["parties"] + content["sections"]
         for block in group["blocks"]
     }
+
+
+def get_values(contract):
+    return {key: field["value"] for key, field in contract["fields"].items()}

@@ -1,6 +1,8 @@
 import pytest
 
-from tests.contracts.support import HANDOVER_VALUES, fill_fields, get_error, get_texts, sign_all
+from tests.contracts.sample_values import HANDOVER_VALUES
+from tests.contracts.support import fill_fields, get_texts, sign_all
+from tests.support.clients import get_error
 
 
 @pytest.fixture
@@ -31,7 +33,7 @@ async def test_sold_vehicle_ignores_an_unsigned_handover(seller, buyer, pending_
 
 
 @pytest.mark.parametrize("is_done", [True, False])
-async def test_next_step_keeps_its_last_tick(buyer, completed_contract, is_done):
+async def test_next_step_keeps_its_last_state(buyer, completed_contract, is_done):
     await buyer.request("PUT", "/next-steps/addVehicle", json={"isDone": True})
 
     await buyer.request("PUT", "/next-steps/addVehicle", json={"isDone": is_done})
@@ -39,7 +41,7 @@ async def test_next_step_keeps_its_last_tick(buyer, completed_contract, is_done)
     assert (await buyer.read())["nextSteps"][0] == {"key": "addVehicle", "isDone": is_done}
 
 
-async def test_other_partys_step_cannot_be_ticked(seller, completed_contract):
+async def test_other_partys_step_cannot_be_set(seller, completed_contract):
     response = await seller.request("PUT", "/next-steps/addVehicle", json={"isDone": True})
 
     assert get_error(response) == (403, "wrongRole")

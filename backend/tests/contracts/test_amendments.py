@@ -1,6 +1,7 @@
 import pytest
 
-from tests.contracts.support import get_error, get_texts, sign_all
+from tests.contracts.support import get_texts, sign_all
+from tests.support.clients import get_error
 
 
 @pytest.fixture
@@ -13,6 +14,11 @@ async def test_amendment_clears_both_signatures(seller, completed_contract):
     contract = (await seller.request("POST", "/amendment")).json()
 
     assert (contract["status"], contract["signatures"]) == ("signing", [])
+
+
+async def test_amendment_unlocks_the_purchase_fields(seller, completed_contract):
+    contract = (await seller.request("POST", "/amendment")).json()
+
     assert "payment.price" in contract["editableFieldKeys"]
 
 

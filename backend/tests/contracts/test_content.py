@@ -5,7 +5,8 @@ import pytest
 
 from handschlag.content.contracts.catalogue import FIELDS
 from handschlag.services.contracts import templates
-from tests.contracts.support import get_error, get_texts
+from tests.contracts.support import get_texts
+from tests.support.clients import get_error
 
 HASHED_PROPERTIES = ["title", "subtitle", "reference", "soloNote", "parties", "sections"]
 
@@ -92,9 +93,9 @@ async def test_contract_has_the_required_clause(seller, phrase):
 
 
 async def test_contract_has_no_written_form_clause(seller):
-    assert "schrift" not in " ".join(
-        get_texts(await seller.read("/content")).values()
-    ).lower().replace("anschrift", "")
+    text = " ".join(get_texts(await seller.read("/content")).values()).lower()
+
+    assert "schrift" not in text.replace("anschrift", "")
 
 
 async def test_deregistered_vehicle_has_no_reregistration_duty(seller):

@@ -1,23 +1,17 @@
 import asyncio
 
 import pytest
-from sqlalchemy import func, select
 
-from handschlag.database import open_transaction
 from handschlag.errors import ConflictError
 from handschlag.models.contract import Contract
-from tests.contracts.support import get_error
-
-
-async def count_contracts(context):
-    async with open_transaction(context.engine) as session:
-        return await session.scalar(select(func.count()).select_from(Contract))
+from tests.support.clients import get_error
+from tests.support.rows import count_rows
 
 
 async def test_unshared_draft_can_be_deleted(context, seller):
     response = await seller.request("DELETE")
 
-    assert (response.status_code, await count_contracts(context)) == (204, 0)
+    assert (response.status_code, await count_rows(context, Contract)) == (204, 0)
 
 
 async def test_shared_contract_cannot_be_deleted(seller, buyer):
@@ -78,4 +72,4 @@ async def test_concurrent_deletion_of_both_accounts_removes_the_contract(
 ):
     await asyncio.gather(seller.delete_account(), buyer.delete_account())
 
-    assert await count_contracts(context) == 0
+    assert await count_rows(context, Contract) == 0

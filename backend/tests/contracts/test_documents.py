@@ -2,7 +2,7 @@ import asyncio
 
 import pytest
 
-from tests.sample_files import PDF_BYTES, upload_document
+from tests.support.sample_files import PDF_BYTES, upload_document
 
 
 @pytest.fixture
@@ -16,8 +16,8 @@ async def test_free_party_saves_the_signed_contract(buyer, contract_fields):
     assert response.status_code == 201
 
 
-async def test_stranger_cannot_save_the_contract(stranger, contract_fields):
-    response = await upload_document(stranger.account, **contract_fields)
+async def test_non_party_cannot_save_the_contract(non_party, contract_fields):
+    response = await upload_document(non_party.account, **contract_fields)
 
     assert response.status_code == 404
 

@@ -3,7 +3,7 @@ from datetime import date
 import pytest
 
 from handschlag.services.contracts.evaluation import calculate_age, evaluate_values, find_warnings
-from tests.contracts.support import COMPLETE_VALUES, LATER_HANDOVER_VALUES
+from tests.contracts.sample_values import COMPLETE_VALUES, LATER_HANDOVER_VALUES
 
 
 def evaluate_purchase(overrides):

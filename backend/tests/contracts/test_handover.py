@@ -1,14 +1,9 @@
 import pytest
 
 from handschlag.errors import ConflictError
-from tests.contracts.support import (
-    HANDOVER_VALUES,
-    LATER_HANDOVER_VALUES,
-    fill_fields,
-    get_error,
-    get_texts,
-    sign_all,
-)
+from tests.contracts.sample_values import HANDOVER_VALUES, LATER_HANDOVER_VALUES
+from tests.contracts.support import fill_fields, get_texts, sign_all
+from tests.support.clients import get_error
 
 
 @pytest.fixture

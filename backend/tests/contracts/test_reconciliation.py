@@ -3,12 +3,12 @@
 import pytest
 from sqlalchemy import delete
 
-from handschlag.database import open_transaction
 from handschlag.models.auth import AuthSession
 from handschlag.models.contract import ContractPresence
 from handschlag.realtime import connections
 from handschlag.realtime.reconciliation import disconnect_stale_sockets
 from handschlag.services.contracts.rooms import list_local_socket_ids
+from tests.support.rows import execute_statement
 
 
 @pytest.mark.parametrize("model", [AuthSession, ContractPresence])
@@ -16,8 +16,7 @@ async def test_socket_that_missed_its_revocation_is_disconnected(
     context, seller, connect_peer, model
 ):
     await connect_peer(seller)
-    async with open_transaction(context.engine) as session:
-        await session.execute(delete(model))
+    await execute_statement(context, delete(model))
 
     await disconnect_stale_sockets(context)
 

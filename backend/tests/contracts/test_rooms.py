@@ -9,11 +9,11 @@ from limits.aio.storage import MemoryStorage
 from sqlalchemy import update
 
 from handschlag.clock import get_current_time
-from handschlag.database import open_transaction
 from handschlag.main import create_app
 from handschlag.models.contract import ContractPresence
 from handschlag.services.contracts.presence import renew_presence
-from tests.conftest import serve_app
+from tests.support.clients import serve_app
+from tests.support.rows import execute_statement
 
 REDIS_URL = os.environ.get("TEST_REDIS_URL", "redis://localhost:6379/0")
 
@@ -81,8 +81,7 @@ async def collect_field_events(context, peer):
 
 
 async def expire_presences(context):
-    async with open_transaction(context.engine) as session:
-        await session.execute(update(ContractPresence).values(expires_at=get_current_time()))
+    await execute_statement(context, update(ContractPresence).values(expires_at=get_current_time()))
 
 
 async def test_update_reaches_the_other_instance(context, seller_peer, buyer_peer):
@@ -97,8 +96,8 @@ async def test_sender_gets_no_echo(context, seller_peer):
     assert await collect_field_events(context, seller_peer) == []
 
 
-async def test_stranger_cannot_join_the_room(context, seller, stranger, connect_peer):
-    peer = await connect_peer(stranger)
+async def test_non_party_cannot_join_the_room(context, seller, non_party, connect_peer):
+    peer = await connect_peer(non_party)
 
     acknowledgement = await peer.call("contract:join")
     await seller.edit({"vehicle.make": "Opel"})

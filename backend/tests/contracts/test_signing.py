@@ -9,7 +9,10 @@ from handschlag.content.contracts import clauses
 from handschlag.database import open_transaction
 from handschlag.models.user import User
 from handschlag.services.contracts.access import is_party_to_signed_version
-from tests.contracts.support import STROKES, get_error, sign_all
+from tests.contracts.sample_values import STROKES
+from tests.contracts.support import sign_all
+from tests.support.clients import get_error
+from tests.support.rows import execute_statement
 
 pytestmark = pytest.mark.usefixtures("filled_contract")
 
@@ -130,8 +133,7 @@ async def test_template_change_leaves_a_signed_version(seller, completed_contrac
 
 
 async def test_completion_needs_no_premium(context, seller, buyer):
-    async with open_transaction(context.engine) as session:
-        await session.execute(update(User).values(premium_expires_at=None))
+    await execute_statement(context, update(User).values(premium_expires_at=None))
 
     await sign_all(seller, buyer)
 
@@ -169,14 +171,14 @@ async def test_record_lists_who_joined_and_signed(seller, buyer, completed_contr
 
 @pytest.mark.parametrize("path", ["/content", "/notices/insurer", "/notices/registrationOffice"])
 async def test_source_id_belongs_to_the_parties_only(
-    context, seller, buyer, stranger, completed_contract, path
+    context, seller, buyer, non_party, completed_contract, path
 ):
     source_id = UUID((await seller.read(path))["sourceId"])
 
     async with open_transaction(context.engine) as session:
         results = [
             await is_party_to_signed_version(session, source_id, party.account.user_id)
-            for party in (seller, buyer, stranger)
+            for party in (seller, buyer, non_party)
         ]
 
     assert results == [True, True, False]

@@ -15,15 +15,8 @@ from hypothesis.stateful import (
 )
 
 from handschlag.errors import ApiError
-from tests.contracts.support import (
-    COMPLETE_VALUES,
-    HANDOVER_VALUES,
-    LATER_HANDOVER_VALUES,
-    add_guest,
-    create_host,
-    fill_fields,
-    sign_all,
-)
+from tests.contracts.sample_values import COMPLETE_VALUES, HANDOVER_VALUES, LATER_HANDOVER_VALUES
+from tests.contracts.support import add_guest, create_host, fill_fields, get_values, sign_all
 
 ROLES = st.sampled_from(["seller", "buyer"])
 EDITS = st.sampled_from(
@@ -47,12 +40,8 @@ REQUEST_BY_ACTION = {
 MIN_STEPS_BEFORE_END = 10
 
 
-def get_values(contract, keys):
-    return {
-        key: field["value"]
-        for key, field in contract["fields"].items()
-        if key in keys and field["value"]
-    }
+def get_nonempty_values(contract, keys):
+    return {key: value for key, value in get_values(contract).items() if key in keys and value}
 
 
 class ContractMachine(RuleBasedStateMachine):
@@ -180,7 +169,7 @@ class ContractMachine(RuleBasedStateMachine):
     def check_locked_values_are_the_signed_ones(self):
         if self.contract["status"] == "completed":
             version_ids = tuple(self.content_by_version_id)
-            values = get_values(self.contract, self.contract["lockedFieldKeys"])
+            values = get_nonempty_values(self.contract, self.contract["lockedFieldKeys"])
             assert self.locked_values_by_version_ids.setdefault(version_ids, values) == values
 
     def teardown(self):

@@ -47,7 +47,7 @@ async def buyer(deployment, seller):
 async def connect_peer(deployment):
     sockets = []
 
-    async def connect(party, api_index):
+    async def connect_party(party, api_index):
         socket = socketio.AsyncClient(reconnection=False)
         sockets.append(socket)
         await socket.connect(
@@ -60,7 +60,7 @@ async def connect_peer(deployment):
         assert (await peer.call("contract:join"))["ok"]
         return peer
 
-    yield connect
+    yield connect_party
     for socket in sockets:
         await socket.disconnect()
 

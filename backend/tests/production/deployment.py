@@ -18,13 +18,8 @@ import asyncpg
 from aiosmtpd.smtp import SMTP
 from redis.asyncio import Redis
 
-from tests.production.processes import (
-    TIMEOUT_SECONDS,
-    ServerProcess,
-    find_free_ports,
-    find_postgres_directory,
-    wait_until,
-)
+from tests.production.processes import ServerProcess, find_free_ports, find_postgres_directory
+from tests.support.polling import TIMEOUT_SECONDS, wait_until
 
 BACKEND_DIRECTORY = Path(__file__).parents[2]
 HOST = "127.0.0.1"

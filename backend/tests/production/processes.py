@@ -8,8 +8,7 @@ import subprocess
 from contextlib import suppress
 from pathlib import Path
 
-TIMEOUT_SECONDS = 90
-POLL_INTERVAL_SECONDS = 0.05
+from tests.support.polling import wait_until
 
 
 def find_free_ports(port_count):
@@ -32,15 +31,6 @@ def find_postgres_directory():
         if (directory / "initdb").exists():
             return directory
     raise FileNotFoundError("initdb was not found; install the PostgreSQL server")
-
-
-async def wait_until(check_condition):
-    """Await `check_condition` repeatedly and return its first truthy result."""
-    async with asyncio.timeout(TIMEOUT_SECONDS):
-        while True:
-            if result := await check_condition():
-                return result
-            await asyncio.sleep(POLL_INTERVAL_SECONDS)
 
 
 class ServerProcess:

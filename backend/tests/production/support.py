@@ -6,9 +6,9 @@ from uuid import UUID, uuid4
 import httpx
 
 from handschlag.content.contracts.catalogue import FIELD_BY_KEY
-from tests.conftest import Account
-from tests.contracts.support import COMPLETE_VALUES
-from tests.production.processes import TIMEOUT_SECONDS
+from tests.contracts.sample_values import COMPLETE_VALUES
+from tests.support.clients import Account
+from tests.support.polling import TIMEOUT_SECONDS
 
 
 def create_client(deployment, api_index, token=None):

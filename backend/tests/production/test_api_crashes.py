@@ -9,11 +9,11 @@ import pytest
 
 from tests.contracts.support import build_update, sign_all
 from tests.production.deployment import CELERY_COMMAND
-from tests.production.processes import wait_until
 from tests.production.support import switch_api
-from tests.sample_files import PDF_BYTES, upload_attachment, upload_document
-from tests.sample_records import create_vehicle, list_items
-from tests.service_histories import post_entry
+from tests.support.polling import wait_until
+from tests.support.sample_files import PDF_BYTES, upload_attachment, upload_document
+from tests.support.sample_records import create_vehicle, list_items
+from tests.support.service_histories import post_entry
 
 
 async def kill_api_before_write(deployment, table_name, write):

@@ -3,10 +3,12 @@ import re
 import aiohttp
 import pytest
 
-from tests.contracts.support import COMPLETE_VALUES, sign_all
+from tests.contracts.sample_values import COMPLETE_VALUES
+from tests.contracts.support import sign_all
 from tests.production.deployment import build_api_command
-from tests.production.processes import find_free_ports, wait_until
+from tests.production.processes import find_free_ports
 from tests.production.support import create_client, create_email, request_code, verify_code
+from tests.support.polling import wait_until
 
 
 async def test_mailed_code_signs_in_on_the_other_process(deployment):

@@ -1,8 +1,9 @@
 """PostgreSQL or Redis crashes and returns while the API processes keep running."""
 
 from handschlag.services.contracts.presence import RENEWAL_INTERVAL
-from tests.contracts.support import EVENT_TIMEOUT_SECONDS, get_error
+from tests.contracts.support import EVENT_TIMEOUT_SECONDS
 from tests.production.support import create_client, create_email, request_code, verify_code
+from tests.support.clients import get_error
 
 UNAVAILABLE = (503, "serviceUnavailable")
 

@@ -17,7 +17,7 @@ from tests.stores.certificates import CertificateChain, encode_private_key
 REFERENCE = "2000000123456789"
 
 
-def to_milliseconds(time):
+def convert_to_milliseconds(time):
     return int(time.timestamp() * 1000)
 
 
@@ -57,7 +57,7 @@ class MockAppStore:
             "bundleId": app_id,
             "productId": product_id,
             "environment": "Sandbox" if is_test else "Production",
-            "signedDate": to_milliseconds(get_current_time()),
+            "signedDate": convert_to_milliseconds(get_current_time()),
         }
         if account_id:
             self.transaction["appAccountToken"] = str(account_id)
@@ -65,20 +65,20 @@ class MockAppStore:
         return self.chain.sign(self.transaction)
 
     def set_expiry(self, expires_at):
-        self.transaction["expiresDate"] = to_milliseconds(expires_at)
+        self.transaction["expiresDate"] = convert_to_milliseconds(expires_at)
         self.status = Status.ACTIVE if expires_at > get_current_time() else Status.EXPIRED
 
     def cancel(self):
         self.renewal["autoRenewStatus"] = 0
 
     def refund(self):
-        self.transaction["revocationDate"] = to_milliseconds(get_current_time())
+        self.transaction["revocationDate"] = convert_to_milliseconds(get_current_time())
         self.status = Status.REVOKED
 
     def start_grace_period(self, ends_at):
         self.set_expiry(get_current_time() - timedelta(days=1))
         self.status = Status.BILLING_GRACE_PERIOD
-        self.renewal["gracePeriodExpiresDate"] = to_milliseconds(ends_at)
+        self.renewal["gracePeriodExpiresDate"] = convert_to_milliseconds(ends_at)
 
     def delete_purchase(self):
         self.transaction = None

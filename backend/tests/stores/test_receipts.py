@@ -7,11 +7,12 @@ from sqlalchemy import delete
 from webauthn.helpers import bytes_to_base64url
 
 from handschlag.clock import get_current_time
-from handschlag.database import open_transaction
 from handschlag.integrations.stores.base import ReceiptVerifier
 from handschlag.models.user import User
-from tests.stores.actions import get_refusal, has_premium, redeem_receipt, subscribe
 from tests.stores.certificates import CertificateChain
+from tests.stores.support import has_premium, redeem_receipt, subscribe
+from tests.support.clients import get_error
+from tests.support.rows import execute_statement
 
 
 async def test_valid_receipt_grants_premium(account, store):
@@ -41,7 +42,7 @@ async def test_repeated_receipt_returns_the_same_status(account, store):
 async def test_malformed_receipt_is_refused(account, store, receipt):
     response = await redeem_receipt(account, store, receipt)
 
-    assert get_refusal(response) == (422, "receiptInvalid")
+    assert get_error(response) == (422, "receiptInvalid")
 
 
 async def test_transaction_signed_under_another_root_is_refused(account, app_store):
@@ -50,7 +51,7 @@ async def test_transaction_signed_under_another_root_is_refused(account, app_sto
 
     response = await redeem_receipt(account, app_store, forged_receipt)
 
-    assert get_refusal(response) == (422, "receiptInvalid")
+    assert get_error(response) == (422, "receiptInvalid")
 
 
 async def test_transaction_with_an_altered_payload_is_refused(account, app_store):
@@ -60,20 +61,20 @@ async def test_transaction_with_an_altered_payload_is_refused(account, app_store
 
     response = await redeem_receipt(account, app_store, forged_receipt)
 
-    assert get_refusal(response) == (422, "receiptInvalid")
+    assert get_error(response) == (422, "receiptInvalid")
 
 
 @pytest.mark.parametrize("mismatch", [{"app_id": "org.example.other"}, {"product_id": "other"}])
 async def test_receipt_for_another_app_or_product_is_refused(account, store, mismatch):
     response = await redeem_receipt(account, store, store.purchase(account.user_id, **mismatch))
 
-    assert get_refusal(response) == (422, "receiptInvalid")
+    assert get_error(response) == (422, "receiptInvalid")
 
 
 async def test_test_purchase_is_refused_by_default(account, store):
     response = await redeem_receipt(account, store, store.purchase(account.user_id, is_test=True))
 
-    assert get_refusal(response) == (422, "testPurchaseRefused")
+    assert get_error(response) == (422, "testPurchaseRefused")
 
 
 @pytest.mark.parametrize("accept_test_purchases", [True])
@@ -89,7 +90,7 @@ async def test_expired_receipt_is_refused(account, store):
 
     response = await redeem_receipt(account, store, receipt)
 
-    assert get_refusal(response) == (422, "receiptExpired")
+    assert get_error(response) == (422, "receiptExpired")
 
 
 async def test_receipt_saved_before_a_refund_is_refused(account, store):
@@ -98,7 +99,7 @@ async def test_receipt_saved_before_a_refund_is_refused(account, store):
 
     response = await redeem_receipt(account, store, receipt)
 
-    assert get_refusal(response) == (422, "receiptExpired")
+    assert get_error(response) == (422, "receiptExpired")
 
 
 async def test_receipt_reused_by_another_account_is_refused(account, create_account, store):
@@ -106,7 +107,7 @@ async def test_receipt_reused_by_another_account_is_refused(account, create_acco
 
     response = await redeem_receipt(await create_account(), store, receipt)
 
-    assert get_refusal(response) == (409, "receiptInUse")
+    assert get_error(response) == (409, "receiptInUse")
 
 
 async def test_unredeemed_receipt_of_another_account_is_refused(account, create_account, store):
@@ -114,7 +115,7 @@ async def test_unredeemed_receipt_of_another_account_is_refused(account, create_
 
     response = await redeem_receipt(await create_account(), store, receipt)
 
-    assert get_refusal(response) == (409, "receiptInUse")
+    assert get_error(response) == (409, "receiptInUse")
 
 
 async def test_receipt_without_an_account_id_binds_to_one_account(create_account, store):
@@ -130,8 +131,7 @@ async def test_subscription_of_a_deleted_account_can_be_restored(
     account, create_account, context, store
 ):
     receipt = await subscribe(account, store)
-    async with open_transaction(context.engine) as session:
-        await session.execute(delete(User).where(User.id == account.user_id))
+    await execute_statement(context, delete(User).where(User.id == account.user_id))
     new_account = await create_account()
 
     await redeem_receipt(new_account, store, receipt)
@@ -158,7 +158,7 @@ async def test_replaced_google_token_is_refused(account, play_store):
 
     response = await redeem_receipt(account, play_store, old_receipt)
 
-    assert get_refusal(response) == (422, "receiptExpired")
+    assert get_error(response) == (422, "receiptExpired")
 
 
 async def test_pending_google_purchase_is_refused(account, play_store):
@@ -167,7 +167,7 @@ async def test_pending_google_purchase_is_refused(account, play_store):
 
     response = await redeem_receipt(account, play_store, receipt)
 
-    assert get_refusal(response) == (422, "purchasePending")
+    assert get_error(response) == (422, "purchasePending")
 
 
 async def test_granted_google_purchase_is_acknowledged(account, play_store):
@@ -194,11 +194,11 @@ async def test_store_outage_is_a_retryable_error(account, store):
 
     response = await redeem_receipt(account, store, store.purchase(account.user_id))
 
-    assert get_refusal(response) == (503, "storeUnavailable")
+    assert get_error(response) == (503, "storeUnavailable")
 
 
 @pytest.mark.parametrize("receipt_verifier", [ReceiptVerifier({})])
 async def test_unconfigured_store_refuses_receipts(account, store):
     response = await redeem_receipt(account, store, store.purchase(account.user_id))
 
-    assert get_refusal(response) == (422, "storeNotConfigured")
+    assert get_error(response) == (422, "storeNotConfigured")

@@ -4,7 +4,7 @@ import pytest
 
 from handschlag.clock import get_current_time
 from handschlag.services.subscription_refresh import refresh_due_subscriptions
-from tests.stores.actions import has_premium, subscribe
+from tests.stores.support import has_premium, subscribe
 
 PAST_EXPIRY = timedelta(days=30, minutes=1)
 ONE_DAY = timedelta(days=1)

@@ -3,10 +3,10 @@ from datetime import timedelta
 import pytest
 from sqlalchemy import update
 
-from handschlag.database import open_transaction
 from handschlag.models.transfer import HistoryTransfer
-from tests.sample_records import create_vehicle
-from tests.service_histories import create_entry_with_files
+from tests.support.rows import execute_statement
+from tests.support.sample_records import create_vehicle
+from tests.support.service_histories import create_entry_with_files
 
 
 @pytest.fixture
@@ -31,7 +31,6 @@ async def vehicle_id(seller):
 def advance_time(context):
     async def backdate_transfers(**duration):
         expires_at = HistoryTransfer.expires_at - timedelta(**duration)
-        async with open_transaction(context.engine) as session:
-            await session.execute(update(HistoryTransfer).values(expires_at=expires_at))
+        await execute_statement(context, update(HistoryTransfer).values(expires_at=expires_at))
 
     return backdate_transfers

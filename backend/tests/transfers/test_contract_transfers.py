@@ -3,22 +3,22 @@ import pytest
 from handschlag.database import open_transaction
 from handschlag.models.contract import Contract
 from handschlag.services.transfers import delete_expired_transfers
-from tests.sample_records import create_vehicle, list_items
-from tests.service_histories import redeem_code, send_history
+from tests.support.rows import insert_row
+from tests.support.sample_records import create_vehicle, list_items
+from tests.support.service_histories import redeem_code, send_history
 
 
 @pytest.fixture
 def insert_contract(context, seller, buyer):
-    async def insert_row(**overrides):
+    async def insert_contract_row(**overrides):
         values = {"guest_id": buyer.user_id, "host_role": "seller", "status": "completed"}
         contract = Contract(
             host_id=seller.user_id, mode="live", fields={}, suggestions={}, **values | overrides
         )
-        async with open_transaction(context.engine) as session:
-            session.add(contract)
+        await insert_row(context, contract)
         return str(contract.id)
 
-    return insert_row
+    return insert_contract_row
 
 
 async def test_buyer_finds_the_transfer_by_contract_and_merges_it(
@@ -54,10 +54,10 @@ async def test_only_the_seller_of_a_completed_contract_with_a_buyer_can_send(
 
 
 async def test_contract_of_other_users_is_not_found(create_account, insert_contract):
-    other = await create_account("premium")
+    other_user = await create_account("premium")
 
     response = await send_history(
-        other, await create_vehicle(other), contractId=await insert_contract()
+        other_user, await create_vehicle(other_user), contractId=await insert_contract()
     )
 
     assert response.status_code == 404

@@ -1,11 +1,8 @@
-from sqlalchemy import delete
+import pytest
 
-from handschlag.database import open_transaction
-from handschlag.models.user import User
-from handschlag.services.storage import schedule_file_cleanup
-from tests.sample_files import PDF_BYTES, list_stored_files
-from tests.sample_records import VIN, create_vehicle, list_items
-from tests.service_histories import (
+from tests.support.sample_files import PDF_BYTES, list_stored_files
+from tests.support.sample_records import VIN, create_vehicle, list_items, post_appointment
+from tests.support.service_histories import (
     create_entry_with_files,
     create_transfer_code,
     post_entry,
@@ -34,7 +31,14 @@ async def test_buyer_receives_the_entries_marked_as_from_the_previous_owner(
     [copy] = await list_entries(buyer)
     assert [copy[name] for name in COPIED_FIELDS] == [original[name] for name in COPIED_FIELDS]
     assert copy["isFromPreviousOwner"]
-    assert await list_entries(seller) == [original]
+
+
+async def test_seller_keeps_the_entries(seller, buyer, vehicle_id):
+    original_entries = await list_entries(seller)
+
+    (await redeem_code(buyer, await create_transfer_code(seller, vehicle_id))).raise_for_status()
+
+    assert await list_entries(seller) == original_entries
 
 
 async def test_buyer_receives_the_vehicle_without_its_nickname(seller, buyer, vehicle_id):
@@ -45,16 +49,14 @@ async def test_buyer_receives_the_vehicle_without_its_nickname(seller, buyer, ve
 
 
 async def test_appointments_are_not_copied(seller, buyer, vehicle_id):
-    appointment = {"type": "service", "dueDate": "2027-05-01", "remindDaysBefore": 7}
-    ids = {"id": vehicle_id, "vehicleId": vehicle_id}
-    (await seller.client.post("/appointments", json=appointment | ids)).raise_for_status()
+    await post_appointment(seller, vehicle_id)
 
-    await redeem_code(buyer, await create_transfer_code(seller, vehicle_id))
+    (await redeem_code(buyer, await create_transfer_code(seller, vehicle_id))).raise_for_status()
 
     assert await list_items(buyer, "/appointments") == []
 
 
-async def test_costs_and_receipts_stay_behind_if_the_seller_chooses(seller, buyer, vehicle_id):
+async def test_costs_and_receipts_are_omitted_if_the_seller_chooses(seller, buyer, vehicle_id):
     code = await create_transfer_code(seller, vehicle_id, includeCostsAndReceipts=False)
 
     await redeem_code(buyer, code)
@@ -82,16 +84,6 @@ async def test_snapshot_outlives_the_vehicle_of_the_seller(seller, buyer, vehicl
     assert await download_receipt(buyer) == PDF_BYTES
 
 
-async def test_copy_outlives_the_account_of_the_seller(context, seller, buyer, vehicle_id):
-    await redeem_code(buyer, await create_transfer_code(seller, vehicle_id))
-
-    async with open_transaction(context.engine) as session:
-        await session.execute(delete(User).where(User.id == seller.user_id))
-        schedule_file_cleanup(context, session, seller.user_id)
-
-    assert await download_receipt(buyer) == PDF_BYTES
-
-
 async def test_original_outlives_the_copy(seller, buyer, vehicle_id):
     await redeem_code(buyer, await create_transfer_code(seller, vehicle_id))
     [copy] = await list_entries(buyer)
@@ -107,15 +99,18 @@ async def test_redeem_deletes_the_snapshot_files(settings, seller, buyer, vehicl
     assert len(list_stored_files(settings)) == 4
 
 
-async def test_only_a_changed_value_marks_a_copy_as_edited(seller, buyer, vehicle_id):
+@pytest.mark.parametrize(("mileage_km", "is_edited"), [(80_000, False), (60_000, True)])
+async def test_only_a_changed_value_marks_a_copy_as_edited(
+    seller, buyer, vehicle_id, mileage_km, is_edited
+):
     await redeem_code(buyer, await create_transfer_code(seller, vehicle_id))
-    path = f"/service-entries/{(await list_entries(buyer))[0]['id']}"
+    [copy] = await list_entries(buyer)
 
-    unchanged = await buyer.client.patch(path, json={"mileageKm": 80_000})
-    changed = await buyer.client.patch(path, json={"mileageKm": 60_000})
+    response = await buyer.client.patch(
+        f"/service-entries/{copy['id']}", json={"mileageKm": mileage_km}
+    )
 
-    assert not unchanged.json()["isEditedAfterTransfer"]
-    assert changed.json()["isEditedAfterTransfer"]
+    assert response.json()["isEditedAfterTransfer"] is is_edited
 
 
 async def test_preview_names_the_contents_and_the_vehicle_with_that_vin(seller, buyer, vehicle_id):

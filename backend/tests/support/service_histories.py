@@ -2,7 +2,7 @@
 
 from uuid import uuid4
 
-from tests.sample_files import PDF_BYTES, upload_attachment
+from tests.support.sample_files import PDF_BYTES, upload_attachment
 
 
 async def post_entry(account, vehicle_id, **fields):

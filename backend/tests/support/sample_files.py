@@ -34,3 +34,7 @@ async def upload_document(account, content=PDF_BYTES, **fields):
 
 def list_stored_files(settings):
     return [path for path in settings.storage_directory.rglob("*") if path.is_file()]
+
+
+async def upload_photos(account, photo_count):
+    return [(await upload_attachment(account)).json()["id"] for _ in range(photo_count)]

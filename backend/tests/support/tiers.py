@@ -3,8 +3,8 @@ from datetime import timedelta
 from sqlalchemy import update
 
 from handschlag.clock import get_current_time
-from handschlag.database import open_transaction
 from handschlag.models.user import User
+from tests.support.rows import execute_statement
 
 PREMIUM_OFFSET_BY_TIER = {"premium": timedelta(days=30), "lapsed": timedelta(days=-1)}
 
@@ -15,6 +15,5 @@ def get_premium_expiry(tier):
 
 
 async def set_tier(context, account, tier):
-    async with open_transaction(context.engine) as session:
-        statement = update(User).where(User.id == account.user_id)
-        await session.execute(statement.values(premium_expires_at=get_premium_expiry(tier)))
+    statement = update(User).where(User.id == account.user_id)
+    await execute_statement(context, statement.values(premium_expires_at=get_premium_expiry(tier)))

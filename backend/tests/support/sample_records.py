@@ -2,8 +2,8 @@
 
 from uuid import uuid4
 
-from handschlag.database import open_transaction
 from handschlag.models.passkey import Passkey
+from tests.support.rows import insert_row
 
 VIN = "WVWZZZ1KZAW123456"
 APPOINTMENT_FIELDS = {"type": "inspection", "dueDate": "2027-04-02", "remindDaysBefore": 7}
@@ -61,6 +61,10 @@ async def create_passkey(context, account):
         sign_count=0,
         device_name="iPhone",
     )
-    async with open_transaction(context.engine) as session:
-        session.add(passkey)
+    await insert_row(context, passkey)
     return str(passkey.id)
+
+
+async def patch_check_item(account, check, key="bodyRust", **changes):
+    path = f"/checks/{check['id']}/items/{key}"
+    return await account.client.patch(path, json={"category": "body"} | changes)

@@ -11,7 +11,3 @@ async def subscribe(account, store):
 
 async def has_premium(account):
     return (await account.client.get("/account")).json()["isPremium"]
-
-
-def get_refusal(response):
-    return response.status_code, response.json().get("errorCode")

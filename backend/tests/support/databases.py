@@ -14,7 +14,7 @@ SERVER_URL = os.environ.get("TEST_DATABASE_URL", "postgresql://localhost/postgre
 
 
 def get_alembic_config(database_url):
-    config_path = Path(__file__).parents[1] / "alembic.ini"
+    config_path = Path(__file__).parents[2] / "alembic.ini"
     return Config(config_path, attributes={"database_url": database_url})
 
 
