@@ -10,6 +10,10 @@ test.each([
   [{ code: 'Passkey Get', message: 'UserCancelled' }, 'cancelled'],
   [{ code: 'Passkey Get', message: 'NoCredentials' }, 'noPasskey'],
   [{ code: 'Passkey Create', message: 'DomError: InvalidStateError - x' }, 'alreadyRegistered'],
+  [
+    { code: 'Passkey Create', message: 'DomError: a - One of the excluded credentials exists' },
+    'alreadyRegistered',
+  ],
   [{ code: 'Passkey Get', message: 'NotConfigured' }, 'failed'],
 ])('the native error %j is the failure %s', async (error, expectedFailure) => {
   get.mockRejectedValue(error)

@@ -22,7 +22,8 @@ export interface Passkeys {
 // react-native-passkeys names the cause in the code on iOS and in the message on Android.
 const FAILURE_PATTERNS: [RegExp, PasskeyFailure][] = [
   [/User.?Cancelled/i, 'cancelled'],
-  [/InvalidStateError/, 'alreadyRegistered'],
+  // A minified Android build renames the error's class, so the system's own text counts too.
+  [/InvalidStateError|excluded credentials/, 'alreadyRegistered'],
   [/NoCredentials/, 'noPasskey'],
 ]
 
