@@ -2,6 +2,7 @@ const path = require('node:path')
 
 const permissionTexts = require('./lang/native.json')
 const { version } = require('./package.json')
+const { blockedPermissions } = require('./plugins/blockedPermissions')
 const { addFirebaseConfig } = require('./plugins/firebaseConfig')
 
 const APP_ID = process.env.APP_ID ?? 'de.handschlag.app'
@@ -38,12 +39,7 @@ const config = {
       monochromeImage: resolvePath('assets/adaptive-icon.png'),
       backgroundColor: BRAND_COLOR,
     },
-    // Libraries declare these for features that the app does not use.
-    blockedPermissions: [
-      'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
-      'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.SYSTEM_ALERT_WINDOW',
-    ],
+    blockedPermissions,
   },
   plugins: [
     [
