@@ -1,10 +1,11 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
 import { waitFor } from '@testing-library/react-native'
 
 import { createErrorReply, mockApi } from '@/__tests__/support/mockApi'
 import { signIn } from '@/__tests__/support/session'
 import { configureApi } from '@/services/apiClient'
 import { ApiError, createNetworkError } from '@/services/ApiError'
-import { endSession, signOut, useSession } from '@/stores/session'
+import { endSession, restoreSession, signOut, useSession } from '@/stores/session'
 import { defineWriteType, flushQueue, useQueuedWrites } from '@/stores/writeQueue'
 
 const send = jest.fn()
@@ -89,6 +90,18 @@ test('a refused create holds back only its dependants', async () => {
 
   await waitForQueue(['vehicle', 'appointment'])
   expect(listSentPayloads()).toEqual(['vehicle', 'unrelated'])
+})
+
+test('a write survives a restart of the app in the running process', async () => {
+  send.mockRejectedValue(createNetworkError())
+  // The keys as they were read just before the write reached the disk.
+  const staleKeys = await AsyncStorage.getAllKeys()
+  await enqueueWrite('write')
+  AsyncStorage.getAllKeys.mockResolvedValueOnce(staleKeys)
+
+  await restoreSession()
+
+  expect(listQueuedPayloads()).toEqual(['write'])
 })
 
 describe('with a pending write', () => {

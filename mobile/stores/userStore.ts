@@ -69,6 +69,10 @@ export const createUserStore = <T>(name: string, { survivesExpiry = false } = {}
 }
 
 export const loadUserStores = async (userId: string): Promise<void> => {
+  // Android can restart the app in a running process, whose stores are newer than a disk read.
+  if (userId === activeUserId) {
+    return
+  }
   const storageKeys = await AsyncStorage.getAllKeys()
   activeUserId = userId
   await Promise.all(
