@@ -11,6 +11,10 @@ import { ApiError, createNetworkError } from '@/services/ApiError'
 
 export type ProgressListener = TransferRequest['onProgress']
 
+// An upload's progress counts the bytes handed to the socket, whose buffer can hold a whole photo.
+// No event reports how that buffer drains. Both platforms give up after 60 s themselves.
+const RESPONSE_TIMEOUT_MS = 60_000
+
 /** Runs `transfer` with the session's headers, and aborts it after 15 s without progress. */
 const runTransfer = async <TResponse extends { status: number }>(
   path: string,
@@ -20,8 +24,8 @@ const runTransfer = async <TResponse extends { status: number }>(
   const { apiUrl, getToken, onUnauthorized } = getApiConfiguration()
   const token = getToken()
   const controller = new AbortController()
-  const startTimer = () => setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS)
-  let timer = startTimer()
+  const startTimer = (timeoutMs: number) => setTimeout(() => controller.abort(), timeoutMs)
+  let timer = startTimer(REQUEST_TIMEOUT_MS)
 
   const response = await transfer({
     url: apiUrl + path,
@@ -29,7 +33,7 @@ const runTransfer = async <TResponse extends { status: number }>(
     signal: controller.signal,
     onProgress: (progress) => {
       clearTimeout(timer)
-      timer = startTimer()
+      timer = startTimer(progress === 1 ? RESPONSE_TIMEOUT_MS : REQUEST_TIMEOUT_MS)
       onProgress?.(progress)
     },
   }).catch(() => null)
