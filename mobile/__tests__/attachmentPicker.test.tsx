@@ -28,6 +28,7 @@ const PickerHost = ({ kind }) => {
             kind={kind}
             attachments={attachments}
             maxCount={2}
+            getOrigin={() => ({ screen: 'CheckStep', checkId: 'check-1', itemKey: 'tyres' })}
             onChange={setAttachments}
           />
           <DialogHost />

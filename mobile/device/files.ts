@@ -1,5 +1,7 @@
 import { randomUUID } from 'expo-crypto'
 import { Directory, File, Paths, UploadType } from 'expo-file-system'
+import { Platform } from 'react-native'
+import ReactNativeBlobUtil from 'react-native-blob-util'
 
 export interface TransferRequest {
   url: string
@@ -20,11 +22,14 @@ export interface Files {
   storeFile: (uri: string, path: string) => Promise<void>
   listFiles: (directoryPath: string) => Promise<{ path: string; modifiedAtMs: number }[]>
   deleteFile: (path: string) => Promise<void>
+  /** Keeps the directory, with its present and future files, out of the phone's backups. */
+  excludeFromBackup: (directoryPath: string) => Promise<void>
   getSizeBytes: (uri: string) => Promise<number>
   readBytes: (uri: string) => Promise<Uint8Array>
   readBase64: (uri: string) => Promise<string>
   writeTemporaryPdf: (bytes: Uint8Array) => Promise<string>
   deleteTemporaryFile: (uri: string) => Promise<void>
+  /** Includes the files that the pickers, the image compressor and the printer have written. */
   clearTemporaryFiles: () => Promise<void>
   /** Posts `fields` and the part "file". Rejects only if no response arrives. */
   upload: (
@@ -39,7 +44,9 @@ export interface Files {
 // expo-file-system reports a download's HTTP status only in the error message.
 const DOWNLOAD_STATUS_PATTERN = /status:? (\d{3})/
 
-const getTemporaryDirectory = (): Directory => new Directory(Paths.cache, 'temporary')
+const TEMPORARY_DIRECTORY_NAME = 'temporary'
+// The Expo modules write into these cache directories and never empty them.
+const MODULE_DIRECTORY_NAMES = ['DocumentPicker', 'ImageManipulator', 'ImagePicker', 'Print']
 
 const createParentDirectory = (file: File): File => {
   file.parentDirectory.create({ intermediates: true, idempotent: true })
@@ -54,7 +61,7 @@ const deleteIfPresent = (entry: File | Directory): void => {
 
 /** Returns a file that does not exist yet, in a directory of its own. */
 export const reserveTemporaryFile = (name: string): File =>
-  createParentDirectory(new File(getTemporaryDirectory(), randomUUID(), name))
+  createParentDirectory(new File(Paths.cache, TEMPORARY_DIRECTORY_NAME, randomUUID(), name))
 
 export const nativeFiles: Files = {
   findUri: async (path) => {
@@ -76,6 +83,15 @@ export const nativeFiles: Files = {
       }))
   },
   deleteFile: async (path) => deleteIfPresent(new File(Paths.document, path)),
+  excludeFromBackup: async (directoryPath) => {
+    // On Android, app.config.js switches backups off.
+    if (Platform.OS === 'ios') {
+      const directory = new Directory(Paths.document, directoryPath)
+      directory.create({ intermediates: true, idempotent: true })
+      // The library prepends the scheme itself.
+      await ReactNativeBlobUtil.ios.excludeFromBackupKey(directory.uri.replace('file://', ''))
+    }
+  },
   getSizeBytes: async (uri) => new File(uri).size,
   readBytes: (uri) => new File(uri).bytes(),
   readBase64: (uri) => new File(uri).base64(),
@@ -90,7 +106,11 @@ export const nativeFiles: Files = {
       deleteIfPresent(new File(uri))
     }
   },
-  clearTemporaryFiles: async () => deleteIfPresent(getTemporaryDirectory()),
+  clearTemporaryFiles: async () => {
+    for (const name of [TEMPORARY_DIRECTORY_NAME, ...MODULE_DIRECTORY_NAMES]) {
+      deleteIfPresent(new Directory(Paths.cache, name))
+    }
+  },
   upload: (uri, fields, { url, headers, signal, onProgress }) =>
     new File(uri).upload(url, {
       uploadType: UploadType.MULTIPART,

@@ -1,15 +1,24 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import type { PickedFile, PickResult } from '@/device/imagePicker'
+import type { PickResult } from '@/device/imagePicker'
 import { getDevice } from '@/device/registry'
 import { useAction } from '@/hooks/useAction'
-import { getErrorMessage } from '@/services/ApiError'
 import type { Attachment } from '@/services/attachmentService'
-import { addAttachment } from '@/stores/attachments'
+import { addAttachments } from '@/stores/attachments'
+import { trackPick } from '@/stores/pendingPick'
+import type { PickOrigin } from '@/stores/pendingPick'
 import { showErrorToast } from '@/utils/toast'
 
 export type AttachmentSource = 'camera' | 'gallery' | 'file'
+
+interface AttachmentImportOptions {
+  kind: Attachment['kind']
+  /** The number of files that one pick may add. */
+  maxCount: number
+  getOrigin: () => PickOrigin
+  onAdd: (attachments: Attachment[]) => void
+}
 
 interface AttachmentImport {
   importFrom: (source: AttachmentSource) => Promise<void>
@@ -30,45 +39,37 @@ const pickFiles = (source: AttachmentSource, maxCount: number): Promise<PickResu
   }
 }
 
-/** Picks up to `freeCount` files. One that fails is reported and does not stop the others. */
-export const useAttachmentImport = (
-  kind: Attachment['kind'],
-  freeCount: number,
-  onAdd: (attachments: Attachment[]) => void,
-): AttachmentImport => {
+export const useAttachmentImport = ({
+  kind,
+  maxCount,
+  getOrigin,
+  onAdd,
+}: AttachmentImportOptions): AttachmentImport => {
   const { t } = useTranslation()
   const [progress, setProgress] = useState<number | null>(null)
   const [deniedSource, setDeniedSource] = useState<AttachmentImport['deniedSource']>(null)
 
-  const addFiles = async (pickedFiles: PickedFile[]): Promise<void> => {
-    const attachments: Attachment[] = []
-    for (const [index, pickedFile] of pickedFiles.entries()) {
-      setProgress((index + 0.5) / pickedFiles.length)
-      try {
-        attachments.push(await addAttachment(pickedFile, kind))
-      } catch (error) {
-        showErrorToast(getErrorMessage(error))
-      }
-    }
-    setProgress(null)
-    if (attachments.length > 0) {
-      onAdd(attachments)
-    }
-  }
-
-  const { run: importFrom } = useAction(async (source: AttachmentSource) => {
-    const result = await pickFiles(source, freeCount)
+  const pickAndAddFiles = async (source: AttachmentSource): Promise<void> => {
+    const result = await pickFiles(source, maxCount)
     if (result === 'denied') {
       setDeniedSource(source === 'camera' ? 'camera' : 'gallery')
       return
     }
     setDeniedSource(null)
     // The file picker, and some Android galleries, have no selection limit.
-    if (result.length > freeCount) {
-      showErrorToast(t('files.errors.tooMany', { count: freeCount }))
+    if (result.length > maxCount) {
+      showErrorToast(t('files.errors.tooMany', { count: maxCount }))
     }
-    await addFiles(result.slice(0, freeCount))
-  })
+    const attachments = await addAttachments(result.slice(0, maxCount), kind, setProgress)
+    setProgress(null)
+    if (attachments.length > 0) {
+      onAdd(attachments)
+    }
+  }
+
+  const { run: importFrom } = useAction((source: AttachmentSource) =>
+    trackPick({ origin: getOrigin(), kind, maxCount }, () => pickAndAddFiles(source)),
+  )
 
   return { importFrom, progress, deniedSource }
 }

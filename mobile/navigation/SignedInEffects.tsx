@@ -1,10 +1,10 @@
 import { useBillingSync } from '@/hooks/useBillingSync'
-import { useFileCleanup } from '@/hooks/useFileCleanup'
+import { useLaunchRecovery } from '@/hooks/useLaunchRecovery'
 import { useReminders } from '@/hooks/useReminders'
 
 /** Work that runs for as long as a user is signed in, whichever screen is open. */
 const SignedInEffects = () => {
-  useFileCleanup()
+  useLaunchRecovery()
   useReminders()
   useBillingSync()
   return null

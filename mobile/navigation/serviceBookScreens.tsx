@@ -1,3 +1,4 @@
+import type { ServiceEntryFormInput } from '@/models/serviceEntryForm'
 import { Stack } from '@/navigation/stack'
 import ExportHistoryScreen from '@/screens/serviceBook/ExportHistoryScreen'
 import ServiceBookScreen from '@/screens/serviceBook/ServiceBookScreen'
@@ -11,7 +12,8 @@ import SentTransferScreen from '@/screens/transfer/SentTransferScreen'
 export type ServiceBookParamList = {
   ServiceBook: { vehicleId: string }
   ServiceEntry: { entryId: string }
-  ServiceEntryForm: { vehicleId: string; entryId?: string }
+  /** `draft` holds the values of a form that was open when the app was killed. */
+  ServiceEntryForm: { vehicleId: string; entryId?: string; draft?: ServiceEntryFormInput }
   ExportHistory: { vehicleId: string }
   /** `transferCode` is a buyer's code; `contractId` addresses that contract's buyer instead. */
   SendHistory: { vehicleId?: string; transferCode?: string; contractId?: string }

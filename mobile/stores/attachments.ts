@@ -6,6 +6,7 @@ import type { PickedFile } from '@/device/imagePicker'
 import { getDevice } from '@/device/registry'
 import i18n from '@/lang/i18n'
 import { MAX_SINGLE_LINE_LENGTH } from '@/models/fields'
+import { getErrorMessage } from '@/services/ApiError'
 import { downloadAttachment, uploadAttachment } from '@/services/attachmentService'
 import type { Attachment } from '@/services/attachmentService'
 import {
@@ -19,6 +20,7 @@ import {
 } from '@/stores/userFiles'
 import { defineWriteType, discardWrites, useQueuedWrites } from '@/stores/writeQueue'
 import { truncateText } from '@/utils/text'
+import { showErrorToast } from '@/utils/toast'
 
 const MAX_IMAGE_MEGABYTES = 2
 const MAX_PDF_MEGABYTES = 10
@@ -113,6 +115,24 @@ export const addAttachment = async (
   await files.deleteTemporaryFile(uri)
   await files.deleteTemporaryFile(pickedUri)
   return attachment
+}
+
+/** Adds each file in turn. One that fails is reported and does not stop the others. */
+export const addAttachments = async (
+  pickedFiles: PickedFile[],
+  kind: Attachment['kind'],
+  onProgress?: (progress: number) => void,
+): Promise<Attachment[]> => {
+  const attachments: Attachment[] = []
+  for (const [index, pickedFile] of pickedFiles.entries()) {
+    onProgress?.((index + 0.5) / pickedFiles.length)
+    try {
+      attachments.push(await addAttachment(pickedFile, kind))
+    } catch (error) {
+      showErrorToast(getErrorMessage(error))
+    }
+  }
+  return attachments
 }
 
 /** Drops the phone's copies and waiting uploads, except those that a queued write depends on. */

@@ -78,6 +78,11 @@ export const useChecks = (): Check[] => {
 export const useCheck = (checkId: string | undefined): Check | undefined =>
   useChecks().find(({ id }) => id === checkId)
 
+export const getCheck = (checkId: string): Check | undefined => {
+  const check = collection.getRecord(checkId)
+  return check && applyItemWrites(check, selectItemWrites(useQueuedWrites.getState()))
+}
+
 export const useHaveChecksLoaded = collection.cache.useHasLoaded
 export const refreshChecks = collection.refresh
 

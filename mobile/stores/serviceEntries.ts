@@ -13,6 +13,7 @@ import type { AttachmentChanges, ServiceEntry } from '@/services/serviceEntrySer
 import type { Vehicle } from '@/services/vehicleService'
 import { discardAttachments } from '@/stores/attachments'
 import { createCollection } from '@/stores/collection'
+import { hasPendingPick } from '@/stores/pendingPick'
 import type { Identified } from '@/stores/recordCache'
 import { useSession } from '@/stores/session'
 import { vehicles } from '@/stores/vehicles'
@@ -116,7 +117,8 @@ export const discardUnsavedAttachments = async (
   attachments: Attachment[],
 ): Promise<void> => {
   // A form also closes when the session ends, and then no record tells which files are saved.
-  if (useSession.getState().user) {
+  // It also closes when Android destroys the activity behind a picker, and is then restored.
+  if (useSession.getState().user && !hasPendingPick()) {
     const savedIds = listIds(serviceEntries.getRecord(entryId)?.attachments ?? [])
     await discardAttachments(attachments.filter(({ id }) => !savedIds.includes(id)))
   }

@@ -1,10 +1,12 @@
 import type { Device } from '@/device/Device'
 import { setDevice } from '@/device/registry'
 import { configureApi } from '@/services/apiClient'
+import { reportError } from '@/services/crashReports'
 import { restoreArticles } from '@/stores/articles'
 import { monitorConnectivity, subscribeToResume } from '@/stores/connectivity'
 import { startLocaleSync } from '@/stores/locale'
 import { endSession, refreshUser, restoreSession, useSession } from '@/stores/session'
+import { excludeUserFilesFromBackup } from '@/stores/userFiles'
 import { flushQueue } from '@/stores/writeQueue'
 
 const synchronizeSession = (): void => {
@@ -24,6 +26,7 @@ export const startApp = async (device: Device, apiUrl: string): Promise<() => vo
     getToken: () => useSession.getState().token,
     onUnauthorized: () => void endSession('expiry'),
   })
+  excludeUserFilesFromBackup().catch((error: unknown) => reportError(error, 'files'))
   await Promise.all([restoreSession(), restoreArticles()])
   const cleanups = [
     await startLocaleSync(),

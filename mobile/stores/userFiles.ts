@@ -8,13 +8,15 @@ import { useQueuedWrites } from '@/stores/writeQueue'
 
 export const MEGABYTE = 1024 * 1024
 
+const USERS_DIRECTORY_PATH = 'users'
+
 const downloadByPath = new Map<string, Promise<string>>()
 
 /** A refusal that the phone can give without asking the server. */
 export const createFileError = (message: string): ApiError =>
   new ApiError(422, { errorCode: 'invalidFile', message })
 
-const getDirectoryPath = (userId: string): string => `users/${userId}`
+const getDirectoryPath = (userId: string): string => `${USERS_DIRECTORY_PATH}/${userId}`
 
 const getPath = (fileName: string): string => {
   const { user } = useSession.getState()
@@ -23,6 +25,10 @@ const getPath = (fileName: string): string => {
   }
   return `${getDirectoryPath(user.id)}/${fileName}`
 }
+
+/** A contract holds another person's address, and a backup would outlive a sign-out. */
+export const excludeUserFilesFromBackup = (): Promise<void> =>
+  getDevice().files.excludeFromBackup(USERS_DIRECTORY_PATH)
 
 export const checkFileSize = (sizeBytes: number, maxMegabytes: number): void => {
   if (sizeBytes > maxMegabytes * MEGABYTE) {

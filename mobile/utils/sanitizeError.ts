@@ -1,5 +1,5 @@
 export type ErrorSource =
-  'render' | 'action' | 'writeQueue' | 'reminders' | 'uncaught' | 'unhandledRejection'
+  'render' | 'action' | 'writeQueue' | 'reminders' | 'files' | 'uncaught' | 'unhandledRejection'
 
 const ERROR_NAME_PATTERN = /^[A-Za-z]*(Error|Exception)$/
 // Expo modules name their failures like ERR_FILE_NOT_FOUND.

@@ -67,6 +67,8 @@ export const filesStandIn: Files = {
     uriByPath.delete(path)
     await query((store) => store.delete(path))
   },
+  // A browser makes no backups.
+  excludeFromBackup: async () => {},
   getSizeBytes: async (uri) => (await readBlob(uri)).size,
   readBytes: async (uri) => new Uint8Array(await (await readBlob(uri)).arrayBuffer()),
   readBase64: async (uri) => {

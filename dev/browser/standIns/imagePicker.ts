@@ -6,4 +6,6 @@ import { chooseFiles } from './fileInput'
 export const imagePickerStandIn: ImagePicker = {
   takePhoto: async () => (isPermissionDenied('camera') ? 'denied' : chooseFiles('image/*', false)),
   pickImages: async () => (isPermissionDenied('gallery') ? 'denied' : chooseFiles('image/*', true)),
+  // A file dialog's selection ends with the page.
+  listUndeliveredPhotos: async () => [],
 }

@@ -17,6 +17,7 @@ import type { Attachment } from '@/services/attachmentService'
 import { discardAttachments } from '@/stores/attachments'
 import type { AttachmentReference } from '@/stores/attachments'
 import { requestConfirmation } from '@/stores/dialog'
+import type { PickOrigin } from '@/stores/pendingPick'
 
 interface AttachmentPickerProps<T> {
   label: string
@@ -24,6 +25,8 @@ interface AttachmentPickerProps<T> {
   kind: Attachment['kind']
   attachments: T[]
   maxCount: number
+  /** Returns what the next launch restores if the app is killed while a picker is open. */
+  getOrigin: () => PickOrigin
   /** Receives the complete list. The uploads of new attachments are already queued. */
   onChange: (attachments: (T | Attachment)[]) => void
 }
@@ -33,15 +36,19 @@ const AttachmentPicker = <T extends AttachmentReference>({
   kind,
   attachments,
   maxCount,
+  getOrigin,
   onChange,
 }: AttachmentPickerProps<T>) => {
   const { t } = useTranslation()
   const styles = useStyles()
   const [isSheetOpen, setIsSheetOpen] = useState(false)
   const freeCount = maxCount - attachments.length
-  const { importFrom, progress, deniedSource } = useAttachmentImport(kind, freeCount, (added) =>
-    onChange([...attachments, ...added]),
-  )
+  const { importFrom, progress, deniedSource } = useAttachmentImport({
+    kind,
+    maxCount: freeCount,
+    getOrigin,
+    onAdd: (addedAttachments) => onChange([...attachments, ...addedAttachments]),
+  })
   const settings = useAction(openSettings)
 
   const removal = useAction(async (attachment: T) => {

@@ -95,7 +95,7 @@ const CheckStepCard = ({ check, step, onAdvance }: CheckStepCardProps) => {
           onSelect={selectStatus}
         />
         {showsDetails ? (
-          <StepDetails step={step} onChange={saveDetails} />
+          <StepDetails checkId={check.id} step={step} onChange={saveDetails} />
         ) : (
           <Button
             variant="text"

@@ -8,12 +8,17 @@ import { MAX_ITEM_PHOTO_COUNT } from '@/utils/checks'
 import type { CheckStep } from '@/utils/checks'
 
 interface StepDetailsProps {
+  checkId: string
   step: CheckStep
   onChange: (changes: ItemChanges) => void
 }
 
 /** Every keystroke is saved, so that a note survives the app being killed. */
-const StepDetails = ({ step: { note, attachmentIds }, onChange }: StepDetailsProps) => {
+const StepDetails = ({
+  checkId,
+  step: { key, note, attachmentIds },
+  onChange,
+}: StepDetailsProps) => {
   const { t } = useTranslation()
 
   const changePhotos = (photos: { id: string }[]): void => {
@@ -39,6 +44,7 @@ const StepDetails = ({ step: { note, attachmentIds }, onChange }: StepDetailsPro
         label={t('checks.step.photos')}
         attachments={attachmentIds.map((id) => ({ id }))}
         maxCount={MAX_ITEM_PHOTO_COUNT}
+        getOrigin={() => ({ screen: 'CheckStep', checkId, itemKey: key })}
         onChange={changePhotos}
       />
     </>

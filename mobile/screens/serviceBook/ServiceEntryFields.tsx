@@ -9,14 +9,16 @@ import FormTextField from '@/components/FormTextField'
 import { MAX_ATTACHMENT_COUNT } from '@/models/serviceEntryForm'
 import type { ServiceEntryFormInput, ServiceEntryFormOutput } from '@/models/serviceEntryForm'
 import WorkshopSuggestions from '@/screens/serviceBook/WorkshopSuggestions'
+import type { PickOrigin } from '@/stores/pendingPick'
 import { ATTACHMENT_KINDS } from '@/utils/serviceEntries'
 
 interface ServiceEntryFieldsProps {
   control: Control<ServiceEntryFormInput, unknown, ServiceEntryFormOutput>
   mileageHint?: string
+  getPickOrigin: () => PickOrigin
 }
 
-const ServiceEntryFields = ({ control, mileageHint }: ServiceEntryFieldsProps) => {
+const ServiceEntryFields = ({ control, mileageHint, getPickOrigin }: ServiceEntryFieldsProps) => {
   const { t } = useTranslation()
   const date = useController({ control, name: 'date' }).field
   const workshop = useController({ control, name: 'workshop' }).field
@@ -72,6 +74,7 @@ const ServiceEntryFields = ({ control, mileageHint }: ServiceEntryFieldsProps) =
               label={t(`serviceBook.entry.${kind}s`)}
               attachments={attachments.value.filter((item) => item.kind === kind)}
               maxCount={MAX_ATTACHMENT_COUNT - otherAttachments.length}
+              getOrigin={getPickOrigin}
               onChange={(items) => attachments.onChange([...otherAttachments, ...items])}
             />
           )

@@ -28,7 +28,7 @@ import { playHaptic } from '@/utils/haptics'
 import { showToast } from '@/utils/toast'
 
 const ServiceEntryFormScreen = ({ navigation, route }: ScreenProps<'ServiceEntryForm'>) => {
-  const { vehicleId } = route.params
+  const { vehicleId, draft } = route.params
   const { t } = useTranslation()
   // Fixed for the life of the form, so that a second save creates no second entry.
   const [entryId] = useState(() => route.params.entryId ?? randomUUID())
@@ -37,6 +37,9 @@ const ServiceEntryFormScreen = ({ navigation, route }: ScreenProps<'ServiceEntry
   const form = useForm({
     resolver: zodResolver(serviceEntrySchema),
     defaultValues: buildServiceEntryInput(original),
+    // A restored draft counts as an edit, so leaving the form asks first.
+    values: draft,
+    resetOptions: { keepDefaultValues: true },
   })
   const { getValues } = form
   const allowLeaving = useDiscardGuard(form.formState.isDirty)
@@ -82,6 +85,12 @@ const ServiceEntryFormScreen = ({ navigation, route }: ScreenProps<'ServiceEntry
       {original?.isFromPreviousOwner && <Banner message={t('serviceBook.entry.editNotice')} />}
       <ServiceEntryFields
         control={form.control}
+        getPickOrigin={() => ({
+          screen: 'ServiceEntryForm',
+          vehicleId,
+          entryId,
+          draft: getValues(),
+        })}
         mileageHint={
           latestEntry &&
           t('serviceBook.entry.lastMileage', { mileage: formatDistance(latestEntry.mileageKm) })

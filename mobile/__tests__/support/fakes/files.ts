@@ -30,6 +30,7 @@ export const createFakeFiles = () => {
     listFiles: async (directoryPath) =>
       [...storedFiles.values()].filter(({ path }) => path.startsWith(`${directoryPath}/`)),
     deleteFile: async (path) => void storedFiles.delete(path),
+    excludeFromBackup: jest.fn(async () => {}),
     getSizeBytes: async (uri) => (await readBytes(uri)).length,
     readBytes,
     readBase64: async (uri) => Buffer.from(await readBytes(uri)).toString('base64'),

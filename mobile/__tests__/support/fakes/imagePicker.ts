@@ -4,4 +4,5 @@ import { createTemporaryFile } from '@/__tests__/support/fakes/files'
 export const createFakeImagePicker = () => ({
   takePhoto: jest.fn(async () => [{ uri: createTemporaryFile() }]),
   pickImages: jest.fn(async () => [{ uri: createTemporaryFile() }]),
+  listUndeliveredPhotos: jest.fn(async () => []),
 })
