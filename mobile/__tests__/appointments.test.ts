@@ -103,6 +103,18 @@ test('an edited next occurrence survives reopening and completing again', async 
   expect(listOpenDates()).toEqual(['2028-05-20'])
 })
 
+test('an appointment that is moved offline survives the deletion of its former vehicle', async () => {
+  await loadAppointment({ note: 'Teilkasko' })
+  await appointments.updateRecord(APPOINTMENT_ID, { vehicleId: 'vehicle-2' })
+
+  await vehicles.deleteRecord('vehicle-1')
+
+  expect(useQueuedWrites.getState().map(({ payload }) => payload)).toMatchObject([
+    { operation: 'delete', record: { id: 'vehicle-1' } },
+    { operation: 'create', record: { vehicleId: 'vehicle-2', note: 'Teilkasko' } },
+  ])
+})
+
 test("removing a vehicle discards its appointments' queued writes", async () => {
   await loadAppointment({ repeatIntervalMonths: 12 })
   await completeAppointment(getAppointment())

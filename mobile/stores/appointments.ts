@@ -10,6 +10,7 @@ import {
 } from '@/services/appointmentService'
 import type { Appointment } from '@/services/appointmentService'
 import { createCollection } from '@/stores/collection'
+import type { QueuedWrite } from '@/stores/queuedWrite'
 import { vehicles } from '@/stores/vehicles'
 import { discardWrites, useQueuedWrites } from '@/stores/writeQueue'
 import {
@@ -76,12 +77,33 @@ export const reopenAppointment = async (appointment: Appointment): Promise<void>
   }
 }
 
+const listQueuedWrites = (): QueuedWrite[] =>
+  useQueuedWrites.getState().filter(({ type }) => type === COLLECTION_NAME)
+
+/** The appointments whose move from `vehicleId` to another vehicle is still queued. */
+const listMovingAppointments = (vehicleId: string): Appointment[] => {
+  const storedById = appointments.cache.useRecordById.getState()
+  const hasBelongedToVehicle = (id: string): boolean =>
+    storedById[id]?.vehicleId === vehicleId ||
+    listQueuedWrites().some((write) => write.recordId === id && write.partitionKey === vehicleId)
+  return appointments
+    .getRecords()
+    .filter((record) => record.vehicleId !== vehicleId && hasBelongedToVehicle(record.id))
+}
+
 // The server deletes a vehicle's appointments with it, so their queued writes are obsolete. Cached
 // ones are hidden by `joinVehicles` and leave with the next refresh.
-vehicles.addDeleteListener((vehicleId) =>
-  discardWrites(
-    useQueuedWrites
-      .getState()
-      .filter(({ type, partitionKey }) => type === COLLECTION_NAME && partitionKey === vehicleId),
-  ),
-)
+vehicles.addDeleteListener(async (vehicleId) => {
+  const movingAppointments = listMovingAppointments(vehicleId)
+  const obsoleteWrites = listQueuedWrites().filter(
+    ({ partitionKey, recordId }) =>
+      partitionKey === vehicleId || movingAppointments.some(({ id }) => id === recordId),
+  )
+  await Promise.all([
+    // A move is in another partition and can arrive after the deletion, so a copy replaces it.
+    ...movingAppointments.map((record) =>
+      appointments.createRecord({ ...record, id: randomUUID() }),
+    ),
+    discardWrites(obsoleteWrites),
+  ])
+})
