@@ -11,7 +11,7 @@ import type { Vehicle } from '@/services/vehicleService'
 import type { CalendarDate } from '@/utils/dates'
 import { formatAmount, formatDate, formatDistance, joinDetails } from '@/utils/format'
 import { getDisplayedMileage } from '@/utils/mileage'
-import { getEntryTitle, sumCosts } from '@/utils/serviceEntries'
+import { splitDescription, sumCosts } from '@/utils/serviceEntries'
 import { getMakeAndModel } from '@/utils/vehicles'
 
 interface PrintedImage {
@@ -20,7 +20,7 @@ interface PrintedImage {
   height: number
 }
 
-/** A file with neither `image` nor `appendix` was unreadable. */
+/** A photo has `image` and a receipt has `appendix`, unless the file was unreadable. */
 export interface HistoryFile {
   entry: ServiceEntry
   attachment: Attachment
@@ -41,7 +41,6 @@ export interface ServiceHistory {
 
 // Width and height are both percentages of the container's width.
 const PHOTO_BOX = { width: 48, height: 42 }
-const RECEIPT_BOX = { width: 100, height: 132 }
 
 // A longer entry may break across pages; a shorter one moves to the next page whole.
 const MAX_UNBROKEN_LENGTH = 600
@@ -62,18 +61,22 @@ const STYLES = `
   .entries p { margin: 2pt 0 0; font-size: 9pt; }
   .entries img { margin: 5pt 1.5% 0 0; border-radius: 3pt; vertical-align: top; }
   .warning { color: ${PDF_COLORS.tones.notice.text}; }
-  .receipt img { border: 0.5pt solid ${PDF_COLORS.border}; }
 `
 
 const formatDay = (date: CalendarDate): string => formatDate(date, 'numeric', 'de')
 
 export const isUnreadable = ({ image, appendix }: HistoryFile): boolean => !image && !appendix
 
+/** Holds no text of the user's, because the font of an appendix lacks most alphabets. */
 export const getReceiptHeading = (receiptNumber: number, entry: ServiceEntry): string =>
-  joinDetails(`Beleg ${receiptNumber}`, formatDay(entry.date), getEntryTitle(entry))
+  joinDetails(
+    `Beleg ${receiptNumber}`,
+    `Eintrag vom ${formatDay(entry.date)}`,
+    formatDistance(entry.mileageKm, 'de'),
+  )
 
-const renderImage = (image: PrintedImage, box: typeof PHOTO_BOX): Html => {
-  const widthPercent = Math.min(box.width, (box.height * image.width) / image.height)
+const renderPhoto = (image: PrintedImage): Html => {
+  const widthPercent = Math.min(PHOTO_BOX.width, (PHOTO_BOX.height * image.width) / image.height)
   return html`<img src="${image.dataUri}" style="width: ${widthPercent}%" />`
 }
 
@@ -104,9 +107,7 @@ const renderFile = (file: HistoryFile): Html => {
   if (isUnreadable(file)) {
     return renderWarning(`${name} fehlt: verschlüsselt, beschädigt oder nicht abrufbar.`)
   }
-  return image && !receiptNumber
-    ? renderImage(image, PHOTO_BOX)
-    : html`<p class="secondary">${name} im Anhang</p>`
+  return image ? renderPhoto(image) : html`<p class="secondary">${name} im Anhang</p>`
 }
 
 const renderEntry = (history: ServiceHistory, entry: ServiceEntry, index: number): Html => {
@@ -118,12 +119,14 @@ const renderEntry = (history: ServiceHistory, entry: ServiceEntry, index: number
     ? 'Vom Vorbesitzer, nach der Übernahme geändert'
     : 'Vom Vorbesitzer'
   const details = joinDetails(entry.workshop, entry.isFromPreviousOwner && origin)
+  const description = splitDescription(entry.description)
   const cost = entry.costCents !== null && formatAmount(entry.costCents, 'de')
 
   return html`<tr class="${isShort && 'keep-together'}">
     <td><b>${formatDay(entry.date)}</b><br />${formatDistance(entry.mileageKm, 'de')}</td>
     <td>
-      <div>${renderMultiline(entry.description)}</div>
+      <b>${description.title}</b>
+      <div>${renderMultiline(description.details)}</div>
       ${details && html`<p class="secondary">${details}</p>`}
       ${isBelowPrevious && renderWarning('Der Kilometerstand liegt unter dem vorigen.')}
       ${files.map(renderFile)}
@@ -132,21 +135,13 @@ const renderEntry = (history: ServiceHistory, entry: ServiceEntry, index: number
   </tr>`
 }
 
-const renderReceiptPage = ({ entry, receiptNumber, image }: HistoryFile): Html =>
-  receiptNumber && image
-    ? html`<div class="new-page receipt">
-        <h3>${getReceiptHeading(receiptNumber, entry)}</h3>
-        ${renderImage(image, RECEIPT_BOX)}
-      </div>`
-    : html``
-
 export const renderServiceHistory = (history: ServiceHistory): PdfContent => {
   const { vehicle, entries, files, includeCosts, exportDate } = history
   const body = html`<h1>Servicehistorie</h1>
     <p class="vehicle-name">${getMakeAndModel(vehicle)}</p>
     ${renderFacts(history)}
     <p class="notice secondary">
-      Stand: ${formatDay(exportDate)}. Alle Einträge hat der jeweilige Besitzer selbst erfasst.
+      Stand: ${formatDay(exportDate)}. Alle Einträge hat der jeweilige Besitzer selbst erfasst.<br />
       Weder eine Werkstatt noch Handschlag hat sie geprüft.
       ${!includeCosts && 'Kosten und Belege sind in dieser Fassung nicht enthalten.'}
     </p>
@@ -161,8 +156,7 @@ export const renderServiceHistory = (history: ServiceHistory): PdfContent => {
         </tr>
       </thead>
       ${entries.map((entry, index) => renderEntry(history, entry, index))}
-    </table>
-    ${files.map(renderReceiptPage)}`
+    </table>`
 
   return {
     title: joinDetails(`Servicehistorie ${getMakeAndModel(vehicle)}`, vehicle.plate),

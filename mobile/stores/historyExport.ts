@@ -1,5 +1,5 @@
 import { getDevice } from '@/device/registry'
-import { loadPdfAppendix } from '@/pdf/appendix'
+import { loadImageAppendix, loadPdfAppendix } from '@/pdf/appendix'
 import { createPdf } from '@/pdf/createPdf'
 import { getReceiptHeading, isUnreadable, renderServiceHistory } from '@/pdf/serviceHistory'
 import type { HistoryFile } from '@/pdf/serviceHistory'
@@ -10,14 +10,17 @@ import { saveDocument } from '@/stores/documents'
 import { getToday } from '@/utils/dates'
 import { compareReadings } from '@/utils/mileage'
 
-// About 140 dpi on A4, which keeps an invoice's small print legible.
-const RECEIPT_MAX_DIMENSION = 1600
 // Overlaps downloads while bounding the number of decoded images in memory.
-const FILE_BATCH_SIZE = 4
+const CONCURRENT_FILE_COUNT = 4
 
 export interface ExportProgress {
   completedCount: number
   totalCount: number
+}
+
+export interface ExportResult {
+  documentId: string
+  unreadableFiles: HistoryFile[]
 }
 
 interface ExportRequest {
@@ -28,7 +31,7 @@ interface ExportRequest {
   onProgress: (progress: ExportProgress) => void
 }
 
-/** Image receipts are numbered first, because PDF receipts are appended after the printed pages. */
+/** Receipts are numbered in the order of their entries. */
 const listFiles = (entries: ServiceEntry[], includeReceipts: boolean): HistoryFile[] => {
   const files = entries.flatMap((entry) =>
     entry.attachments.map((attachment) => ({ entry, attachment })),
@@ -36,7 +39,6 @@ const listFiles = (entries: ServiceEntry[], includeReceipts: boolean): HistoryFi
   const photos = files.filter(({ attachment }) => attachment.kind === 'photo')
   const receipts = files
     .filter(({ attachment }) => includeReceipts && attachment.kind === 'receipt')
-    .sort((a, b) => Number(isPdfAttachment(a.attachment)) - Number(isPdfAttachment(b.attachment)))
     .map((file, index) => ({ ...file, receiptNumber: index + 1 }))
   return [...receipts, ...photos]
 }
@@ -46,11 +48,9 @@ const loadContent = async (file: HistoryFile): Promise<HistoryFile> => {
   if (receiptNumber === undefined) {
     return { ...file, image: await loadEmbeddedImage(attachment) }
   }
-  if (!isPdfAttachment(attachment)) {
-    return { ...file, image: await loadEmbeddedImage(attachment, RECEIPT_MAX_DIMENSION) }
-  }
+  const loadAppendix = isPdfAttachment(attachment) ? loadPdfAppendix : loadImageAppendix
   const heading = getReceiptHeading(receiptNumber, entry)
-  const appendix = await loadPdfAppendix(await loadAttachmentUri(attachment), heading)
+  const appendix = await loadAppendix(await loadAttachmentUri(attachment), heading)
   return { ...file, appendix: appendix ?? undefined }
 }
 
@@ -59,15 +59,19 @@ const loadFiles = async (
   files: HistoryFile[],
   onProgress: ExportRequest['onProgress'],
 ): Promise<HistoryFile[]> => {
-  const loadedFiles: HistoryFile[] = []
-  while (loadedFiles.length < files.length) {
-    onProgress({ completedCount: loadedFiles.length, totalCount: files.length })
-    const batch = files.slice(loadedFiles.length, loadedFiles.length + FILE_BATCH_SIZE)
-    loadedFiles.push(
-      ...(await Promise.all(batch.map((file) => loadContent(file).catch(() => file)))),
-    )
+  const loadedFiles = [...files]
+  const waitingFiles = [...files.entries()]
+  let completedCount = 0
+  const loadWaitingFiles = async (): Promise<void> => {
+    for (let next = waitingFiles.shift(); next; next = waitingFiles.shift()) {
+      const [index, file] = next
+      loadedFiles[index] = await loadContent(file).catch(() => file)
+      completedCount += 1
+      onProgress({ completedCount, totalCount: files.length })
+    }
   }
-  onProgress({ completedCount: files.length, totalCount: files.length })
+  onProgress({ completedCount, totalCount: files.length })
+  await Promise.all(Array.from({ length: CONCURRENT_FILE_COUNT }, loadWaitingFiles))
   return loadedFiles
 }
 
@@ -77,7 +81,7 @@ export const exportHistory = async ({
   entries: unsortedEntries,
   includeCostsAndReceipts: includeCosts,
   onProgress,
-}: ExportRequest): Promise<{ documentId: string; unreadableFiles: HistoryFile[] }> => {
+}: ExportRequest): Promise<ExportResult> => {
   const entries = [...unsortedEntries].sort(compareReadings)
   const files = await loadFiles(listFiles(entries, includeCosts), onProgress)
   const content = renderServiceHistory({

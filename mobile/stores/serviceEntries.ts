@@ -38,8 +38,6 @@ export const serviceEntries = createCollection<ServiceEntry>({
   describe: (entry) => i18n.t('serviceBook.entry.describeWrite', { title: getEntryTitle(entry) }),
 })
 
-export const refreshServiceEntries = serviceEntries.refresh
-
 export const refreshServiceBook = async (): Promise<void> => {
   await Promise.all([vehicles.refresh(), serviceEntries.refresh()])
 }
@@ -52,9 +50,6 @@ export const useServiceEntries = (vehicleId: string): ServiceEntry[] => {
   const entries = serviceEntries.useRecords()
   return useMemo(() => sortNewestFirst(filterByVehicle(entries, vehicleId)), [entries, vehicleId])
 }
-
-export const useServiceEntryCount = (vehicleId: string): number =>
-  useServiceEntries(vehicleId).length
 
 /** The highest of the vehicle's own mileage and its entries'. */
 export const useDisplayedMileage = (vehicle: Pick<Vehicle, 'id' | 'mileageKm'>): number =>

@@ -14,11 +14,15 @@ export interface HistoryCounts {
   photoCount: number
 }
 
-/** The first line of the description, shortened for lists and dialogs. */
-export const getEntryTitle = ({ description }: Pick<ServiceEntry, 'description'>): string => {
-  const [firstLine = ''] = description.split(/[\r\n]/, 1)
-  return ellipsizeText(firstLine, MAX_TITLE_LENGTH)
+/** `title` is the first line, and `details` the other lines. */
+export const splitDescription = (description: string): { title: string; details: string } => {
+  const [title = ''] = description.split(/[\r\n]/, 1)
+  return { title, details: description.slice(title.length).trim() }
 }
+
+/** The first line of the description, shortened for lists and dialogs. */
+export const getEntryTitle = ({ description }: Pick<ServiceEntry, 'description'>): string =>
+  ellipsizeText(splitDescription(description).title, MAX_TITLE_LENGTH)
 
 export const sortNewestFirst = (entries: ServiceEntry[]): ServiceEntry[] =>
   [...entries].sort((a, b) => compareReadings(b, a))

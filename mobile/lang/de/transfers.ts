@@ -1,7 +1,7 @@
 export default {
   action: 'Servicehistorie übertragen',
   shortAction: 'Übertragen',
-  actionHint: 'Der Käufer bekommt eine Kopie',
+  actionHint: 'Eine Kopie für den Käufer',
   code: 'Übertragungscode',
   codeIncomplete: 'Gib alle 8 Zeichen des Codes ein.',
   validUntil: 'gilt bis {{date}}',
@@ -17,7 +17,8 @@ export default {
     noVehicleMessage: 'Lege das Fahrzeug und seine Einträge an, bevor du sie überträgst.',
     contents: 'Das bekommt der Käufer',
     contentsHint: 'Dein Serviceheft bleibt bei dir. Termine werden nicht übertragen.',
-    choiceRequired: 'Entscheide, ob Kosten und Belege mitgehen.',
+    choiceRequired:
+      'Entscheide, ob Kosten und Belege mitgehen. Auf Belegen steht meist deine Adresse.',
     method: 'Weg zum Käufer',
     ownCode: 'Eigener Code',
     ownCodeHint: 'Du bekommst einen Code, den der Käufer in seiner Garage einlöst.',
@@ -25,8 +26,7 @@ export default {
     buyerCodeHint: 'Der Käufer zeigt ihn dir unter „Servicehistorie empfangen“.',
     createCode: 'Code erstellen',
     sendToBuyer: 'An Käufer senden',
-    unsyncedChanges:
-      'Änderungen an diesem Fahrzeug sind noch nicht gesendet. Du kannst übertragen, sobald sie gespeichert sind.',
+    unsyncedChanges: 'Übertragen geht, sobald deine Änderungen gesendet sind.',
     openTransfers: 'Offene Übertragungen',
     codeInstruction:
       'Der Käufer tippt in seiner Garage auf „Servicehistorie empfangen“ und scannt den Code. Er erhält den Stand von jetzt, auch wenn du das Fahrzeug danach löschst.',
@@ -40,8 +40,9 @@ export default {
   },
   receive: {
     title: 'Servicehistorie empfangen',
-    rowHint: 'Auto gekauft? Übernimm sein Serviceheft',
-    waitingTitle: 'Eine Servicehistorie wartet auf dich',
+    rowHint: 'Für dein neu gekauftes Auto',
+    waitingTitle: 'Eine Servicehistorie wartet auf dich.',
+    view: 'Ansehen',
     instruction:
       'Gib den Code des Verkäufers ein oder scanne ihn. Das Fahrzeug und seine Einträge kommen kostenlos in deine Garage.',
     showOwnCode: 'Eigenen Code zeigen',
@@ -59,6 +60,9 @@ export default {
     title: 'Dein Empfangscode',
     shareMessage: 'Bitte sende mir die Servicehistorie in der App Handschlag.',
     instruction:
-      'Der Verkäufer öffnet bei seinem Fahrzeug „Servicehistorie übertragen“ und wählt „Code des Käufers“.',
+      'Der Verkäufer öffnet bei seinem Fahrzeug „Servicehistorie übertragen“ und wählt „Code des Käufers“. Danach erscheint die Historie in deiner Garage.',
+    endedTitle: 'Der Code gilt nicht mehr',
+    endedMessage: 'Er ist abgelaufen oder wurde widerrufen.',
+    renew: 'Neuen Code erstellen',
   },
 }

@@ -40,6 +40,7 @@ export default {
     editTitle: 'Edit vehicle',
     certificateHeading: 'From the registration certificate (optional)',
     appearanceHeading: 'In your garage (optional)',
+    higherMileageHint: 'The service book has {{mileage}}. The garage shows the higher reading.',
     vinHint: 'Vehicle identification number, 17 characters',
     typeCodeHint: 'Imported cars often show only zeros here.',
     saved: 'Vehicle saved',

@@ -3,7 +3,7 @@ import type de from '@/lang/de/transfers'
 export default {
   action: 'Transfer service history',
   shortAction: 'Transfer',
-  actionHint: 'The buyer gets a copy',
+  actionHint: 'A copy for the buyer',
   code: 'Transfer code',
   codeIncomplete: 'Enter all 8 characters of the code.',
   validUntil: 'valid until {{date}}',
@@ -19,7 +19,8 @@ export default {
     noVehicleMessage: 'Add the vehicle and its entries before you transfer them.',
     contents: 'What the buyer gets',
     contentsHint: 'You keep your service book. Appointments are not transferred.',
-    choiceRequired: 'Decide whether costs and receipts go along.',
+    choiceRequired:
+      'Decide whether costs and receipts go along. Receipts usually show your address.',
     method: 'How it reaches the buyer',
     ownCode: 'My own code',
     ownCodeHint: 'You get a code that the buyer redeems in their garage.',
@@ -27,8 +28,7 @@ export default {
     buyerCodeHint: 'The buyer shows it to you under “Receive service history”.',
     createCode: 'Create code',
     sendToBuyer: 'Send to buyer',
-    unsyncedChanges:
-      'Changes to this vehicle have not been sent yet. You can transfer once they are saved.',
+    unsyncedChanges: 'You can transfer once your changes have been sent.',
     openTransfers: 'Open transfers',
     codeInstruction:
       'The buyer taps “Receive service history” in their garage and scans the code. They get the history as it is now, even if you delete the vehicle afterwards.',
@@ -42,8 +42,9 @@ export default {
   },
   receive: {
     title: 'Receive service history',
-    rowHint: 'Bought a car? Take over its service book',
-    waitingTitle: 'A service history is waiting for you',
+    rowHint: 'For a car that you just bought',
+    waitingTitle: 'A service history is waiting for you.',
+    view: 'View',
     instruction:
       'Enter or scan the seller’s code. The vehicle and its entries are added to your garage free of charge.',
     showOwnCode: 'Show my own code',
@@ -61,6 +62,9 @@ export default {
     title: 'Your receiving code',
     shareMessage: 'Please send me the service history in the Handschlag app.',
     instruction:
-      'The seller opens “Transfer service history” on their vehicle and chooses “Buyer’s code”.',
+      'The seller opens “Transfer service history” on their vehicle and chooses “Buyer’s code”. The history then appears in your garage.',
+    endedTitle: 'This code is no longer valid',
+    endedMessage: 'It has expired or was revoked.',
+    renew: 'Create a new code',
   },
 } satisfies typeof de

@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 
 import Banner from '@/components/Banner'
 import Card from '@/components/Card'
 import ListRow from '@/components/ListRow'
 import RecordList from '@/components/RecordList'
 import Screen from '@/components/Screen'
+import { layout } from '@/config/theme'
 import { useRefresh } from '@/hooks/useRefresh'
 import { useToday } from '@/hooks/useToday'
 import AppointmentRow from '@/screens/calendar/AppointmentRow'
@@ -69,7 +71,7 @@ const CalendarScreen = () => {
         />
       )}
       {hasLoaded && appointments.length === 0 && (
-        <Card isDivided>
+        <Card isDivided style={styles.emptyCard}>
           <ListRow
             icon="calendar-plus"
             title={t('calendar.empty.title')}
@@ -91,18 +93,17 @@ const CalendarScreen = () => {
       }
     >
       <RecordList
+        isDivided
         items={[...selectedAppointments, ...otherAppointments]}
         header={hasVehicle && header}
         hasLoaded={hasLoaded}
         refreshState={refreshState}
         getHeading={getHeading}
         renderItem={(appointment) => (
-          <Card isDivided>
-            <AppointmentRow
-              appointment={appointment}
-              vehicleName={getVehicleName(appointment.vehicle)}
-            />
-          </Card>
+          <AppointmentRow
+            appointment={appointment}
+            vehicleName={getVehicleName(appointment.vehicle)}
+          />
         )}
         emptyState={
           hasVehicle
@@ -122,5 +123,10 @@ const CalendarScreen = () => {
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({
+  // Lets the card scroll clear of the floating button.
+  emptyCard: { marginBottom: layout.controlHeight },
+})
 
 export default CalendarScreen

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 
 import ChoiceGroup from '@/components/ChoiceGroup'
 import TextField from '@/components/TextField'
+import { useIsNarrow } from '@/hooks/useIsNarrow'
 import type { AppointmentFormInput, AppointmentFormOutput } from '@/models/appointmentForm'
 
 const OFF = 'off'
@@ -33,6 +34,7 @@ const IntervalField = ({
   hint,
 }: IntervalFieldProps) => {
   const { t } = useTranslation()
+  const isNarrow = useIsNarrow()
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
@@ -60,7 +62,7 @@ const IntervalField = ({
           { value: CUSTOM, label: t('calendar.form.customValue') },
         ]}
         value={isCustom ? CUSTOM : (value ?? OFF)}
-        columnCount={3}
+        columnCount={isNarrow ? 2 : 3}
         onSelect={selectChoice}
         hint={isCustom ? undefined : hint}
       />

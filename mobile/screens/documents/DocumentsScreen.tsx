@@ -13,7 +13,7 @@ import { useRefresh } from '@/hooks/useRefresh'
 import { requirePremium } from '@/navigation/requirePremium'
 import { startNewCheck } from '@/navigation/startNewCheck'
 import DocumentActionsSheet from '@/screens/documents/DocumentActionsSheet'
-import DocumentCard from '@/screens/documents/DocumentCard'
+import DocumentRow from '@/screens/documents/DocumentRow'
 import type { SavedDocument } from '@/services/documentService'
 import {
   compareNewestFirst,
@@ -91,13 +91,14 @@ const DocumentsScreen = () => {
         </View>
       )}
       <RecordList
+        isDivided
         items={visibleDocuments}
         hasLoaded={hasLoaded || hasDocuments}
         refreshState={refreshState}
         emptyState={getEmptyState()}
         getHeading={({ createdAt }) => formatDate(createdAt, 'monthYear')}
         renderItem={(document) => (
-          <DocumentCard
+          <DocumentRow
             document={document}
             onOpen={() => navigation.navigate('DocumentViewer', { documentId: document.id })}
             onShowActions={() => setSelectedDocument(document)}

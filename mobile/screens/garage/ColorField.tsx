@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native'
 import AppText from '@/components/AppText'
 import CarIllustration from '@/components/CarIllustration'
 import { layout, paintColors } from '@/config/theme'
+import { useIsNarrow } from '@/hooks/useIsNarrow'
 import { createThemedStyles } from '@/hooks/useTheme'
 import type { VehicleColor } from '@/services/vehicleService'
 import { joinDetails } from '@/utils/format'
@@ -19,6 +20,7 @@ interface ColorFieldProps {
 const ColorField = ({ value, onChange }: ColorFieldProps) => {
   const { t } = useTranslation()
   const styles = useStyles()
+  const isNarrow = useIsNarrow()
   const label = t('garage.fields.color')
 
   return (
@@ -38,7 +40,11 @@ const ColorField = ({ value, onChange }: ColorFieldProps) => {
               playHaptic('selection')
               onChange(color)
             }}
-            style={({ pressed }) => [styles.target, pressed && styles.pressed]}
+            style={({ pressed }) => [
+              styles.target,
+              isNarrow && styles.narrowTarget,
+              pressed && styles.pressed,
+            ]}
           >
             <View style={[styles.ring, color === value && styles.selectedRing]}>
               <View style={[styles.swatch, { backgroundColor: paintColors[color] }]} />
@@ -54,6 +60,7 @@ const useStyles = createThemedStyles((colors) => ({
   field: { alignItems: 'center', gap: 8, paddingTop: 8 },
   swatches: { alignSelf: 'stretch', flexDirection: 'row', flexWrap: 'wrap', rowGap: 4 },
   target: { width: '16.6%', alignItems: 'center' },
+  narrowTarget: { width: '25%' },
   ring: {
     width: layout.touchTarget,
     height: layout.touchTarget,

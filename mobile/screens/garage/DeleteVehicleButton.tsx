@@ -5,7 +5,7 @@ import { useAction } from '@/hooks/useAction'
 import type { Vehicle } from '@/services/vehicleService'
 import { listAppointments } from '@/stores/appointments'
 import { requestConfirmation } from '@/stores/dialog'
-import { useServiceEntryCount } from '@/stores/serviceEntries'
+import { useServiceEntries } from '@/stores/serviceEntries'
 import { vehicles } from '@/stores/vehicles'
 import { showToast } from '@/utils/toast'
 import { getVehicleName } from '@/utils/vehicles'
@@ -17,7 +17,7 @@ interface DeleteVehicleButtonProps {
 
 const DeleteVehicleButton = ({ vehicle, onDeleted }: DeleteVehicleButtonProps) => {
   const { t } = useTranslation()
-  const serviceEntryCount = useServiceEntryCount(vehicle.id)
+  const serviceEntryCount = useServiceEntries(vehicle.id).length
 
   const describeLoss = (): string => {
     const appointmentCount = listAppointments(vehicle.id).length

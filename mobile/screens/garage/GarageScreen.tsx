@@ -6,23 +6,27 @@ import RecordList from '@/components/RecordList'
 import Screen from '@/components/Screen'
 import { useRefresh } from '@/hooks/useRefresh'
 import VehicleCard from '@/screens/garage/VehicleCard'
-import ReceiveHistoryRow from '@/screens/serviceBook/ReceiveHistoryRow'
+import GarageTransferSection from '@/screens/transfer/GarageTransferSection'
+import IncomingTransferBanner from '@/screens/transfer/IncomingTransferBanner'
 import { useVehicleAppointments } from '@/stores/appointments'
 import { refreshGarage } from '@/stores/garage'
-import { refreshServiceEntries } from '@/stores/serviceEntries'
+import { serviceEntries } from '@/stores/serviceEntries'
+import { refreshTransfers, useOpenTransfers } from '@/stores/transfers'
 import { vehicles } from '@/stores/vehicles'
 import { sortVehicles } from '@/utils/vehicles'
 
 // A card's mileage follows the vehicle's service entries.
-const refreshCards = (): Promise<unknown> => Promise.all([refreshGarage(), refreshServiceEntries()])
+const refreshAll = (): Promise<unknown> =>
+  Promise.all([refreshGarage(), serviceEntries.refresh(), refreshTransfers()])
 
 const GarageScreen = () => {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const refreshState = useRefresh(refreshCards)
+  const refreshState = useRefresh(refreshAll)
   const hasLoaded = vehicles.cache.useHasLoaded()
   const records = vehicles.useRecords()
   const appointments = useVehicleAppointments()
+  const incomingTransfers = useOpenTransfers('incoming')
   const sortedVehicles = useMemo(() => sortVehicles(records), [records])
   const isEmpty = hasLoaded && records.length === 0
   const openForm = (): void => navigation.navigate('VehicleForm')
@@ -45,7 +49,13 @@ const GarageScreen = () => {
             onPress={() => navigation.navigate('VehicleDetail', { vehicleId: vehicle.id })}
           />
         )}
-        footer={<ReceiveHistoryRow />}
+        header={
+          incomingTransfers.length > 0 &&
+          incomingTransfers.map((transfer) => (
+            <IncomingTransferBanner key={transfer.id} transfer={transfer} />
+          ))
+        }
+        footer={<GarageTransferSection />}
         emptyState={{
           icon: 'garage-open-variant',
           title: t('garage.empty.title'),

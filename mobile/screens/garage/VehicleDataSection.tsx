@@ -31,6 +31,7 @@ const VehicleDataSection = ({ vehicle, onEdit }: VehicleDataSectionProps) => {
       value: firstRegistration && formatDate(firstRegistration, 'numeric'),
     },
   ]
+  const missingLabels = rows.filter(({ value }) => !value).map(({ label }) => label)
 
   const copy = useAction(async (value: string) => {
     await Clipboard.setStringAsync(value)
@@ -59,10 +60,11 @@ const VehicleDataSection = ({ vehicle, onEdit }: VehicleDataSectionProps) => {
             </View>
           ) : null,
         )}
-        {rows.some(({ value }) => !value) && (
+        {missingLabels.length > 0 && (
           <ListRow
             icon="card-text-outline"
             title={t('garage.detail.completeData')}
+            subtitle={missingLabels.join(', ')}
             onPress={onEdit}
           />
         )}

@@ -10,6 +10,7 @@ import DateField from '@/components/DateField'
 import FormTextField from '@/components/FormTextField'
 import Pill from '@/components/Pill'
 import SectionHeading from '@/components/SectionHeading'
+import { useIsNarrow } from '@/hooks/useIsNarrow'
 import type { VehicleFormInput, VehicleFormOutput } from '@/models/vehicleForm'
 import { CERTIFICATE_CODES } from '@/screens/garage/certificateFields'
 import type { CertificateField } from '@/screens/garage/certificateFields'
@@ -18,17 +19,23 @@ import ColorField from '@/screens/garage/ColorField'
 
 interface VehicleFieldsProps {
   control: Control<VehicleFormInput, unknown, VehicleFormOutput>
+  mileageHint?: string
 }
 
-const VehicleFields = ({ control }: VehicleFieldsProps) => {
+const VehicleFields = ({ control, mileageHint }: VehicleFieldsProps) => {
   const { t } = useTranslation()
+  const isNarrow = useIsNarrow()
   const [isCertificateOpen, setIsCertificateOpen] = useState(false)
   const inputProps = { control, autoComplete: 'off', returnKeyType: 'next' } as const
 
-  const getCertificateProps = (name: CertificateField) => ({
-    label: t(`garage.fields.${name}`),
-    trailing: <Pill label={t('garage.certificate.field', { code: CERTIFICATE_CODES[name] })} />,
-  })
+  const getCertificateProps = (name: CertificateField) => {
+    const code = CERTIFICATE_CODES[name]
+    return {
+      label: t(`garage.fields.${name}`),
+      // The bare code leaves a narrow field enough room for a VIN.
+      trailing: <Pill label={isNarrow ? code : t('garage.certificate.field', { code })} />,
+    }
+  }
 
   return (
     <>
@@ -49,6 +56,7 @@ const VehicleFields = ({ control }: VehicleFieldsProps) => {
           {...inputProps}
           name="mileageKm"
           label={t('garage.fields.mileageKm')}
+          hint={mileageHint}
           inputMode="numeric"
           trailing={<AppText isSecondary>km</AppText>}
         />

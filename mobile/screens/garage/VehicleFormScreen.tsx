@@ -16,7 +16,9 @@ import type { ScreenProps } from '@/navigation/types'
 import DeleteVehicleButton from '@/screens/garage/DeleteVehicleButton'
 import VehicleFields from '@/screens/garage/VehicleFields'
 import { requestConfirmation } from '@/stores/dialog'
+import { useDisplayedMileage } from '@/stores/serviceEntries'
 import { addVehicle, vehicles } from '@/stores/vehicles'
+import { formatDistance } from '@/utils/format'
 import { playHaptic } from '@/utils/haptics'
 import { pickChanges } from '@/utils/records'
 import { showToast } from '@/utils/toast'
@@ -31,6 +33,12 @@ const VehicleFormScreen = ({ navigation, route: { params } }: ScreenProps<'Vehic
     defaultValues: buildVehicleInput(original ?? params?.prefill),
   })
   const allowLeaving = useDiscardGuard(form.formState.isDirty)
+  const ownMileageKm = original?.mileageKm ?? 0
+  const displayedMileageKm = useDisplayedMileage({ id: vehicleId, mileageKm: ownMileageKm })
+  const mileageHint =
+    displayedMileageKm > ownMileageKm
+      ? t('garage.form.higherMileageHint', { mileage: formatDistance(displayedMileageKm) })
+      : undefined
 
   const confirmInspectionOffer = (): Promise<boolean> =>
     requestConfirmation({
@@ -64,7 +72,7 @@ const VehicleFormScreen = ({ navigation, route: { params } }: ScreenProps<'Vehic
       footer={<Button label={t('common.save')} isLoading={save.isPending} onPress={save.run} />}
     >
       <WriteStatus recordId={vehicleId} />
-      <VehicleFields control={form.control} />
+      <VehicleFields control={form.control} mileageHint={mileageHint} />
       {original && (
         <DeleteVehicleButton
           vehicle={original}

@@ -21,15 +21,18 @@ const HistoryContentsCard = ({
   includeCostsAndReceipts,
 }: HistoryContentsCardProps) => {
   const { t } = useTranslation()
-  const receipts = t('serviceBook.receiptCount', { count: counts.receiptCount })
+  const receipts =
+    counts.receiptCount > 0
+      ? t('serviceBook.receiptCount', { count: counts.receiptCount })
+      : t('serviceBook.contents.noReceipts')
   const isExcluded = includeCostsAndReceipts === false
 
   return (
     <Card isDivided>
       <ListRow
         icon="car-outline"
-        title={getMakeAndModel(vehicle)}
-        subtitle={joinDetails(vehicle.plate, vehicle.vin)}
+        title={joinDetails(getMakeAndModel(vehicle), vehicle.plate)}
+        subtitle={vehicle.vin ?? undefined}
       />
       <ListRow
         icon="wrench-outline"

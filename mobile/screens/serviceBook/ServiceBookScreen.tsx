@@ -12,7 +12,7 @@ import ServiceEntryRow from '@/screens/serviceBook/ServiceEntryRow'
 import ServiceSummaryCard from '@/screens/serviceBook/ServiceSummaryCard'
 import { useServiceBookActions } from '@/screens/serviceBook/useServiceBookActions'
 import { refreshServiceBook, serviceEntries, useServiceEntries } from '@/stores/serviceEntries'
-import { useSession } from '@/stores/session'
+import { useIsPremium } from '@/stores/session'
 import { vehicles } from '@/stores/vehicles'
 
 const ServiceBookScreen = ({ route }: ScreenProps<'ServiceBook'>) => {
@@ -21,7 +21,7 @@ const ServiceBookScreen = ({ route }: ScreenProps<'ServiceBook'>) => {
   const vehicle = vehicles.useRecord(vehicleId)
   const entries = useServiceEntries(vehicleId)
   const hasLoaded = serviceEntries.cache.useHasLoaded()
-  const isPremium = useSession((session) => session.user?.isPremium)
+  const isPremium = useIsPremium()
   const refreshState = useRefresh(refreshServiceBook)
   const { addEntry, exportHistory, sendHistory } = useServiceBookActions(vehicleId)
   const hasEntries = entries.length > 0
@@ -78,7 +78,7 @@ const ServiceBookScreen = ({ route }: ScreenProps<'ServiceBook'>) => {
           icon: 'book-cog-outline',
           title: t('serviceBook.emptyTitle'),
           message: t('serviceBook.emptyMessage'),
-          action: { label: t('serviceBook.addFirstEntry'), onPress: addEntry },
+          action: { label: t('serviceBook.addFirstEntry'), icon: 'plus', onPress: addEntry },
         }}
       />
     </Screen>

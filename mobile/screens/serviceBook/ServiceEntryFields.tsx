@@ -2,6 +2,7 @@ import { useController } from 'react-hook-form'
 import type { Control } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
+import AppText from '@/components/AppText'
 import AttachmentPicker from '@/components/attachments/AttachmentPicker'
 import Card from '@/components/Card'
 import DateField from '@/components/DateField'
@@ -39,6 +40,7 @@ const ServiceEntryFields = ({ control, mileageHint, getPickOrigin }: ServiceEntr
           label={t('serviceBook.entry.mileage')}
           hint={mileageHint}
           keyboardType="number-pad"
+          trailing={<AppText isSecondary>km</AppText>}
           returnKeyType="next"
         />
         <FormTextField

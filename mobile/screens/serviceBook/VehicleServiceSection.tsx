@@ -6,10 +6,11 @@ import ListRow from '@/components/ListRow'
 import Pill from '@/components/Pill'
 import SectionHeading from '@/components/SectionHeading'
 import { useRefresh } from '@/hooks/useRefresh'
+import PillRow from '@/screens/garage/PillRow'
 import ServiceEntryRow from '@/screens/serviceBook/ServiceEntryRow'
 import { useServiceBookActions } from '@/screens/serviceBook/useServiceBookActions'
-import { refreshServiceEntries, serviceEntries, useServiceEntries } from '@/stores/serviceEntries'
-import { useSession } from '@/stores/session'
+import { serviceEntries, useServiceEntries } from '@/stores/serviceEntries'
+import { useIsPremium } from '@/stores/session'
 
 const LATEST_ENTRY_COUNT = 3
 
@@ -23,9 +24,9 @@ const VehicleServiceSection = ({ vehicleId }: VehicleServiceSectionProps) => {
   const navigation = useNavigation()
   const entries = useServiceEntries(vehicleId)
   const hasLoaded = serviceEntries.cache.useHasLoaded()
-  const isPremium = useSession((session) => session.user?.isPremium)
+  const isPremium = useIsPremium()
   const { addEntry, sendHistory } = useServiceBookActions(vehicleId)
-  useRefresh(refreshServiceEntries)
+  useRefresh(serviceEntries.refresh)
   const hasEntries = entries.length > 0
   const premiumPill = isPremium ? undefined : (
     <Pill tone="accent" label={t('serviceBook.premium')} />
@@ -49,21 +50,21 @@ const VehicleServiceSection = ({ vehicleId }: VehicleServiceSectionProps) => {
             onPress={() => navigation.navigate('ServiceBook', { vehicleId })}
           />
         ) : (
-          <ListRow
+          <PillRow
             icon="book-plus-outline"
             title={t('serviceBook.addFirstEntry')}
-            subtitle={t('serviceBook.emptyMessage')}
-            trailing={premiumPill}
+            subtitle={t('serviceBook.addFirstEntryHint')}
+            pill={premiumPill}
             onPress={addEntry}
           />
         )}
         {hasEntries && (
-          <ListRow
+          <PillRow
             icon="book-arrow-right-outline"
             tone="neutral"
             title={t('transfers.action')}
             subtitle={t('transfers.actionHint')}
-            trailing={premiumPill}
+            pill={premiumPill}
             onPress={sendHistory}
           />
         )}

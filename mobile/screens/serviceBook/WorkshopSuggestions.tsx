@@ -5,6 +5,10 @@ import Pill from '@/components/Pill'
 import { layout } from '@/config/theme'
 import { serviceEntries } from '@/stores/serviceEntries'
 import { suggestWorkshops } from '@/utils/serviceEntries'
+import { ellipsizeText } from '@/utils/text'
+
+// Keeps a suggestion on one line on the narrowest phone.
+const MAX_LABEL_LENGTH = 28
 
 interface WorkshopSuggestionsProps {
   typedText: string
@@ -29,7 +33,7 @@ const WorkshopSuggestions = ({ typedText, onSelect }: WorkshopSuggestionsProps) 
           onPress={() => onSelect(workshop)}
           style={({ pressed }) => [styles.target, pressed && styles.pressed]}
         >
-          <Pill icon="history" label={workshop} />
+          <Pill icon="history" label={ellipsizeText(workshop, MAX_LABEL_LENGTH)} />
         </Pressable>
       ))}
     </View>

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next'
 
-import Card from '@/components/Card'
 import ListRow from '@/components/ListRow'
 import RecordList from '@/components/RecordList'
 import Screen from '@/components/Screen'
@@ -39,17 +38,16 @@ const SendHistoryScreen = ({ navigation, route }: ScreenProps<'SendHistory'>) =>
   return (
     <Screen title={t('transfers.send.title')} isScrollable={false}>
       <RecordList
+        isDivided
         items={sortVehicles(allVehicles)}
         getHeading={() => t('transfers.send.chooseVehicle')}
         renderItem={(item) => (
-          <Card isDivided>
-            <ListRow
-              icon="car-outline"
-              title={getVehicleName(item)}
-              subtitle={joinDetails(item.nickname && getMakeAndModel(item), item.plate)}
-              onPress={() => navigation.setParams({ vehicleId: item.id })}
-            />
-          </Card>
+          <ListRow
+            icon="car-outline"
+            title={getVehicleName(item)}
+            subtitle={joinDetails(item.nickname && getMakeAndModel(item), item.plate)}
+            onPress={() => navigation.setParams({ vehicleId: item.id })}
+          />
         )}
         hasLoaded={hasLoaded}
         refreshState={refreshState}
@@ -57,7 +55,11 @@ const SendHistoryScreen = ({ navigation, route }: ScreenProps<'SendHistory'>) =>
           icon: 'garage-open-variant',
           title: t('transfers.send.noVehicleTitle'),
           message: t('transfers.send.noVehicleMessage'),
-          action: { label: t('common.close'), onPress: navigation.goBack },
+          action: {
+            label: t('garage.empty.action'),
+            icon: 'plus',
+            onPress: () => navigation.navigate('VehicleForm'),
+          },
         }}
       />
     </Screen>
