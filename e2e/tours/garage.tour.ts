@@ -1,51 +1,11 @@
-import { getField, openTab, pickDate, pressButton, setApiReachable } from '../support/actions'
-import type { Phone } from '../support/fixtures'
-import { getDateInDays, postAppointment, postVehicle } from '../support/garage'
+import { getField, openTab, pressButton, setApiReachable } from '../support/actions'
+import { API_URL } from '../support/environment'
+import { postVehicle } from '../support/garage'
+import { fillGarage } from '../support/sampleGarage'
+import { postServiceEntry } from '../support/serviceBook'
 import { defineTour } from '../support/tour'
 
-const CARS = [
-  {
-    vehicle: {
-      nickname: 'Familiengolf',
-      color: 'grey',
-      vin: 'WVWZZZAUZKP512345',
-      hsn: '0603',
-      tsn: 'BJM',
-      firstRegistration: '2019-03-14',
-    },
-    appointment: { type: 'inspection', dueDate: getDateInDays(12) },
-  },
-  {
-    vehicle: {
-      nickname: 'Stadtflitzer',
-      make: 'Renault',
-      model: 'Zoe',
-      color: 'teal',
-      plate: 'M ZE 88E',
-      mileageKm: 31_050,
-    },
-    appointment: { type: 'service', dueDate: getDateInDays(124) },
-  },
-  {
-    vehicle: {
-      make: 'Opel',
-      model: 'Corsa',
-      color: 'burgundy',
-      plate: 'TÖL-K 512',
-      mileageKm: 142_900,
-    },
-    appointment: { type: 'insurance', dueDate: getDateInDays(-3) },
-  },
-]
-
-// The seeded accounts would not do: an account's language overrides the variant's.
-const fillGarage = async (phone: Phone) => {
-  for (const { vehicle, appointment } of CARS) {
-    await postAppointment(phone, await postVehicle(phone, vehicle), appointment)
-  }
-  await phone.page.reload()
-  return phone.page
-}
+const RECORD_TABS = ['Garage', 'Calendar', 'Documents'] as const
 
 defineTour('garage', async ({ openPhone, capture, texts }) => {
   const { common, garage } = texts
@@ -58,7 +18,7 @@ defineTour('garage', async ({ openPhone, capture, texts }) => {
   await capture(filledPage, 'detail-data')
   await pressButton(filledPage, common.edit)
   await filledPage.getByText(garage.deletion.action).scrollIntoViewIfNeeded()
-  await capture(filledPage, 'form-colour')
+  await capture(filledPage, 'form-color')
   await pressButton(filledPage, garage.deletion.action)
   await capture(filledPage, 'delete')
 
@@ -88,44 +48,50 @@ defineTour('garage', async ({ openPhone, capture, texts }) => {
   await capture(page, 'detail-sparse')
 })
 
-defineTour('calendar', async ({ openPhone, capture, texts }) => {
-  const { common, calendar } = texts
-  const filledPage = await fillGarage(await openPhone({ tier: 'free' }))
-  await openTab(filledPage, common.tabs.Calendar)
-  await pressButton(filledPage, new RegExp(calendar.permission.allow))
-  await capture(filledPage, 'month')
-  await filledPage.getByRole('checkbox').nth(14).click()
-  await capture(filledPage, 'selected-day')
-  await pressButton(filledPage, calendar.addAppointment)
-  await capture(filledPage, 'form')
-  await pressButton(filledPage, new RegExp(`^${calendar.fields.vehicle}:`))
-  await capture(filledPage, 'vehicle-picker')
+defineTour('garageStates', async ({ openPhone, capture, texts: { auth, common, garage } }) => {
+  const guest = await openPhone()
+  await pressButton(guest.page, auth.continueAsGuest)
+  for (const tab of RECORD_TABS) {
+    await openTab(guest.page, common.tabs[tab])
+    await capture(guest.page, `guest-${tab.toLowerCase()}`)
+  }
 
-  const phone = await openPhone({ tier: 'free', deniedPermissions: ['notifications'] })
-  const { page } = phone
-  await openTab(page, common.tabs.Calendar)
-  await page.getByText(calendar.empty.withoutVehicle).waitFor()
-  await capture(page, 'no-vehicle')
-  const vehicleId = await postVehicle(phone, { color: 'white' })
+  const phone = await openPhone({ tier: 'premium' })
+  const { page, api } = phone
+  await page.getByText(garage.empty.title).waitFor()
+  await page.evaluate(() =>
+    Object.keys(localStorage)
+      .filter((key) => key.includes('loadedCaches'))
+      .forEach((key) => localStorage.removeItem(key)),
+  )
+  // A route handler that never answers keeps the request pending.
+  await page.route(`${API_URL}/vehicles*`, () => {})
   await page.reload()
-  await openTab(page, common.tabs.Calendar)
-  await page.getByText(calendar.empty.message).waitFor()
-  await capture(page, 'empty-denied')
+  await page.getByRole('progressbar').waitFor()
+  await capture(page, 'loading')
+  await setApiReachable(page, false)
+  await page.unrouteAll()
+  await page.reload()
+  for (const tab of RECORD_TABS) {
+    await openTab(page, common.tabs[tab])
+    await page.getByRole('button', { name: common.retry }).waitFor()
+    await capture(page, `error-${tab.toLowerCase()}`)
+  }
+  await setApiReachable(page, true)
 
-  await pressButton(page, calendar.addAppointment)
-  await pressButton(page, calendar.form.tyreChangeTemplate)
-  await pickDate(page, calendar.fields.dueDate, getDateInDays(20))
-  await page.getByRole('radio', { name: calendar.form.customValue }).first().click()
-  await getField(page, calendar.reminder.customLabel).fill('90')
+  const vehicleId = await postVehicle(phone)
+  await postServiceEntry(phone, vehicleId, { mileageKm: 90_000 })
+  await page.reload()
+  await pressButton(page, /VW Golf.*90/)
+  await pressButton(page, common.edit)
+  await getField(page, garage.fields.model).fill('Golf Variant')
+  await capture(page, 'higher-mileage')
+  await pressButton(page, common.back)
+  await capture(page, 'discard')
+  await pressButton(page, common.discard.cancel)
+  await api.delete(`/vehicles/${vehicleId}`)
   await pressButton(page, common.save)
-  await page.getByRole('alert').scrollIntoViewIfNeeded()
-  await capture(page, 'form-invalid')
-  await getField(page, calendar.reminder.customLabel).fill('3')
-  await postAppointment(phone, vehicleId, { type: 'insurance', dueDate: getDateInDays(-2) })
-  await pressButton(page, common.save)
-  await page.getByText(calendar.form.saved).waitFor()
-  await pressButton(page, new RegExp(`^${calendar.tyreChange}.*VW Golf`))
-  await capture(page, 'detail')
-  await pressButton(page, calendar.detail.markDone)
-  await capture(page, 'done')
+  await page.getByText(common.sync.notSaved).last().waitFor()
+  await page.getByText(garage.form.saved).waitFor({ state: 'hidden' })
+  await capture(page, 'refused')
 })

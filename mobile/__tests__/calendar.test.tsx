@@ -58,6 +58,25 @@ describe('calendar', () => {
     ).toBeOnTheScreen()
   })
 
+  test('the next month replaces the current one', async () => {
+    await openGarage([createVehicle()], RECORDS)
+    await openCalendar()
+
+    await pressButton('Next month')
+
+    expect(screen.getByRole('heading', { name: 'February 2027' })).toBeOnTheScreen()
+  })
+
+  test('a new appointment starts on the selected day', async () => {
+    await openGarage([createVehicle()], RECORDS)
+    await openCalendar()
+    await userEvent.press(screen.getByRole('checkbox', { name: /15 January 2027/ }))
+
+    await pressButton('Appointment')
+
+    expect(await screen.findByRole('button', { name: 'Due on: 15 Jan 2027' })).toBeOnTheScreen()
+  })
+
   test('a denied permission shows a banner that opens the settings', async () => {
     getDevice().notifications.permission = 'denied'
     await openGarage([createVehicle()])

@@ -91,6 +91,16 @@ test('cancelling the confirmation keeps the document', async () => {
   expect(requests.map(({ route }) => route)).not.toContain('DELETE /documents/1')
 })
 
+test('a confirmed deletion is sent to the server', async () => {
+  const { requests } = await openDocuments()
+  await pressButton('Actions for Kaufvertrag VW Golf')
+  await pressButton(/Delete/)
+
+  await pressButton('Delete')
+
+  await waitFor(() => expect(requests.map(({ route }) => route)).toContain('DELETE /documents/1'))
+})
+
 test('a failed download can be retried', async () => {
   const { routes } = await openDocuments()
   await pressButton(/Prüfbericht.*MB/)

@@ -6,8 +6,13 @@ import { createAppointment, createVehicle, setClock } from '@/__tests__/support/
 import { createErrorReply, createPage, mockApi } from '@/__tests__/support/mockApi'
 import { openGarage } from '@/__tests__/support/openGarage'
 import { openScreen, renderApp } from '@/__tests__/support/renderApp'
+import { createEntry } from '@/__tests__/support/serviceBook'
 import { signIn } from '@/__tests__/support/session'
 import { vehicles } from '@/stores/vehicles'
+
+const HIGHER_MILEAGE_ROUTES = {
+  'GET /service-entries': createPage([createEntry({ mileageKm: 90_000 })]),
+}
 
 const fillField = (label, text) => userEvent.paste(screen.getByLabelText(label), text)
 
@@ -60,21 +65,38 @@ describe('garage', () => {
   })
 
   test('a card shows the higher mileage of a service entry', async () => {
-    const entries = createPage([
-      { id: 'entry-1', vehicleId: 'vehicle-1', date: '2027-01-04', mileageKm: 90_000 },
-    ])
-
-    await openGarage([createVehicle()], [], { 'GET /service-entries': entries })
+    await openGarage([createVehicle()], [], HIGHER_MILEAGE_ROUTES)
 
     expect(await screen.findByText(/90,000\skm/)).toBeOnTheScreen()
   })
+})
 
-  test('the detail shows the registration data', async () => {
+describe('vehicle detail', () => {
+  test('shows the registration data', async () => {
     await openGarage([createVehicle()])
 
     await pressButton(/VW Golf/)
 
     expect(await screen.findByText('WVWZZZ1KZAW123456')).toBeOnTheScreen()
+  })
+
+  test('names the missing registration data', async () => {
+    await openGarage([createVehicle({ hsn: null })])
+
+    await pressButton(/VW Golf/)
+
+    expect(await screen.findByRole('button', { name: /Add missing details/ })).toHaveTextContent(
+      /HSN, First registration/,
+    )
+  })
+
+  test('starts an appointment for its vehicle', async () => {
+    await openGarage([createVehicle(), createVehicle({ id: 'vehicle-2', model: 'Polo' })])
+    await pressButton(/VW Polo/)
+
+    await pressButton(/Add appointment/)
+
+    expect(await screen.findByRole('button', { name: 'Vehicle: VW Polo' })).toBeOnTheScreen()
   })
 })
 
@@ -132,6 +154,14 @@ describe('vehicle form', () => {
     await screen.findByText('Vehicle saved')
     const update = requests.find(({ route }) => route === 'PATCH /vehicles/vehicle-1')
     expect(update.body).toEqual({ color: 'red' })
+  })
+
+  test('the mileage field names a higher reading in the service book', async () => {
+    await openGarage([createVehicle()], [], HIGHER_MILEAGE_ROUTES)
+
+    await openScreen('VehicleForm', { vehicleId: 'vehicle-1' })
+
+    expect(await screen.findByText(/The service book has 90,000\skm/)).toBeOnTheScreen()
   })
 
   test('deleting names what goes with the vehicle', async () => {
