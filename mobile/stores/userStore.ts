@@ -23,10 +23,17 @@ interface Registration {
   replaceEntries: (entries: Record<string, never>) => void
 }
 
+type KeyValuePair = readonly [string, string | null]
+
+// On a phone, `multiGet` merges concurrent calls and removes duplicate keys in quadratic time.
+const READ_BATCH_SIZE = 200
+
 const registrations: Registration[] = []
 let activeUserId: string | null = null
 
-const buildPrefix = (userId: string, name: string): string => `user/${userId}/${name}/`
+const buildUserPrefix = (userId: string): string => `user/${userId}/`
+
+const buildPrefix = (userId: string, name: string): string => `${buildUserPrefix(userId)}${name}/`
 
 const reportStorageFailure = (): void => showErrorToast(i18n.t('common.errors.storage'))
 
@@ -68,27 +75,31 @@ export const createUserStore = <T>(name: string, { survivesExpiry = false } = {}
   return { useEntries, getEntries: useEntries.getState, putEntries, removeEntries }
 }
 
+const readInBatches = async (storageKeys: string[]): Promise<KeyValuePair[]> => {
+  const pairs: KeyValuePair[] = []
+  for (let index = 0; index < storageKeys.length; index += READ_BATCH_SIZE) {
+    pairs.push(...(await AsyncStorage.multiGet(storageKeys.slice(index, index + READ_BATCH_SIZE))))
+  }
+  return pairs
+}
+
 export const loadUserStores = async (userId: string): Promise<void> => {
   // Android can restart the app in a running process, whose stores are newer than a disk read.
   if (userId === activeUserId) {
     return
   }
   const storageKeys = await AsyncStorage.getAllKeys()
-  activeUserId = userId
-  await Promise.all(
-    registrations.map(async ({ name, replaceEntries }) => {
-      const prefix = buildPrefix(userId, name)
-      const pairs = await AsyncStorage.multiGet(storageKeys.filter((key) => key.startsWith(prefix)))
-      replaceEntries(
-        Object.fromEntries(
-          pairs.map(([key, json]) => [
-            key.slice(prefix.length),
-            JSON.parse(json ?? 'null') as never,
-          ]),
-        ),
-      )
-    }),
+  const pairs = await readInBatches(
+    storageKeys.filter((key) => key.startsWith(buildUserPrefix(userId))),
   )
+  activeUserId = userId
+  for (const { name, replaceEntries } of registrations) {
+    const prefix = buildPrefix(userId, name)
+    const entries = pairs
+      .filter(([key]) => key.startsWith(prefix))
+      .map(([key, json]) => [key.slice(prefix.length), JSON.parse(json ?? 'null')])
+    replaceEntries(Object.fromEntries(entries))
+  }
 }
 
 /** Empties every store and deletes its entries from disk, except those that survive an expiry. */
