@@ -17,7 +17,7 @@ import { useQueuedWrites } from '@/stores/writeQueue'
 
 jest.mock('expo-linking', () => ({ openSettings: jest.fn(async () => {}) }))
 
-const PickerHost = ({ kind }) => {
+const PickerHost = ({ kind, ...pickerProps }) => {
   const [attachments, setAttachments] = useState([])
   return (
     <GestureHandlerRootView>
@@ -30,6 +30,7 @@ const PickerHost = ({ kind }) => {
             maxCount={2}
             getOrigin={() => ({ screen: 'CheckStep', checkId: 'check-1', itemKey: 'tyres' })}
             onChange={setAttachments}
+            {...pickerProps}
           />
           <DialogHost />
         </ThemeProvider>
@@ -52,13 +53,32 @@ beforeEach(async () => {
   await signIn()
 })
 
-test('a selection beyond the limit is cut, and the add tile disappears', async () => {
+test('a selection beyond the limit is truncated with a message', async () => {
   await pickFromGallery(3)
 
   expect(await screen.findByText('2 of 2')).toBeOnTheScreen()
   expect(screen.getByText('There was only room for the first 2 files.')).toBeOnTheScreen()
+})
+
+test('the add tile disappears at the limit', async () => {
+  await pickFromGallery(2)
+
+  await screen.findByText('2 of 2')
+
   expect(screen.queryByRole('button', { name: 'Add photo' })).toBeNull()
 })
+
+test.each([
+  [17, 'Room for 3 more'],
+  [20, 'Limit reached'],
+])(
+  'a limit of 20 that is shared with %i attachments shows "%s"',
+  async (siblingCount, expectedText) => {
+    await render(<PickerHost kind="photo" maxCount={20} siblingCount={siblingCount} />)
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen()
+  },
+)
 
 test('an unreadable image is reported and the others are added', async () => {
   getDevice().imageCompressor.encodeJpeg.mockRejectedValueOnce(new Error('Decoding failed'))

@@ -19,12 +19,17 @@ import type { AttachmentReference } from '@/stores/attachments'
 import { requestConfirmation } from '@/stores/dialog'
 import type { PickOrigin } from '@/stores/pendingPick'
 
+// A shared limit has no fixed total per picker, so it shows only when it is near.
+const LOW_FREE_COUNT = 3
+
 interface AttachmentPickerProps<T> {
   label: string
   /** A receipt can also be a PDF. */
   kind: Attachment['kind']
   attachments: T[]
   maxCount: number
+  /** The number of attachments in other pickers, if they count towards `maxCount` too. */
+  siblingCount?: number
   /** Returns what the next launch restores if the app is killed while a picker is open. */
   getOrigin: () => PickOrigin
   /** Receives the complete list. The uploads of new attachments are already queued. */
@@ -36,13 +41,14 @@ const AttachmentPicker = <T extends AttachmentReference>({
   kind,
   attachments,
   maxCount,
+  siblingCount,
   getOrigin,
   onChange,
 }: AttachmentPickerProps<T>) => {
   const { t } = useTranslation()
   const styles = useStyles()
   const [isSheetOpen, setIsSheetOpen] = useState(false)
-  const freeCount = maxCount - attachments.length
+  const freeCount = maxCount - attachments.length - (siblingCount ?? 0)
   const { importFrom, progress, deniedSource } = useAttachmentImport({
     kind,
     maxCount: freeCount,
@@ -71,7 +77,9 @@ const AttachmentPicker = <T extends AttachmentReference>({
           {label}
         </AppText>
         <AppText variant="caption" isSecondary>
-          {t('files.count', { current: attachments.length, total: maxCount })}
+          {siblingCount === undefined
+            ? t('files.count', { current: attachments.length, total: maxCount })
+            : freeCount <= LOW_FREE_COUNT && t('files.freeCount', { count: freeCount })}
         </AppText>
       </View>
       <AttachmentGrid attachments={attachments} onRemove={removal.run}>

@@ -3,6 +3,8 @@ export default {
   add: { photo: 'Foto hinzufügen', receipt: 'Beleg hinzufügen' },
   sources: { camera: 'Foto aufnehmen', gallery: 'Aus der Galerie', file: 'PDF oder Bilddatei' },
   count: '{{current}} von {{total}}',
+  freeCount: 'Noch {{count}} möglich',
+  freeCount_zero: 'Limit erreicht',
   page: 'Seite {{pageNumber}} von {{pageCount}}',
   previous: 'Vorheriges',
   next: 'Nächstes',

@@ -5,6 +5,8 @@ export default {
   add: { photo: 'Add photo', receipt: 'Add receipt' },
   sources: { camera: 'Take a photo', gallery: 'Choose from gallery', file: 'PDF or image file' },
   count: '{{current}} of {{total}}',
+  freeCount: 'Room for {{count}} more',
+  freeCount_zero: 'Limit reached',
   page: 'Page {{pageNumber}} of {{pageCount}}',
   previous: 'Previous',
   next: 'Next',

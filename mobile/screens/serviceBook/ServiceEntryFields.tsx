@@ -75,7 +75,8 @@ const ServiceEntryFields = ({ control, mileageHint, getPickOrigin }: ServiceEntr
               kind={kind}
               label={t(`serviceBook.entry.${kind}s`)}
               attachments={attachments.value.filter((item) => item.kind === kind)}
-              maxCount={MAX_ATTACHMENT_COUNT - otherAttachments.length}
+              maxCount={MAX_ATTACHMENT_COUNT}
+              siblingCount={otherAttachments.length}
               getOrigin={getPickOrigin}
               onChange={(items) => attachments.onChange([...otherAttachments, ...items])}
             />
