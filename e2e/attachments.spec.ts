@@ -49,6 +49,17 @@ test('a photo above 4 MB arrives as a JPEG of at most 2 MB', async ({ openPhone 
   expect(attachment.sizeBytes).toBeLessThanOrEqual(2 * 1024 * 1024)
 })
 
+test('a form survives a restart while the picker is open', async ({ openPhone }) => {
+  const { page } = await openEntryForm(openPhone)
+  await page.getByLabel('Work done').fill('Tyres')
+  await pressButton(page, 'Add photo')
+  await Promise.all([page.waitForEvent('filechooser'), pressButton(page, 'Take a photo')])
+
+  await page.reload()
+
+  await expect(page.getByLabel('Work done')).toHaveValue('Tyres')
+})
+
 test('a double tap zooms the photo', async ({ openPhone }) => {
   const { page } = await openEntryForm(openPhone)
   await uploadPhoto(page, await createPhoto(page))
