@@ -24,13 +24,18 @@ test('a granted purchase is finished', async () => {
   expect(billing.store.finishPurchase).toHaveBeenCalledWith(STORE_PURCHASE.id)
 })
 
+test('a purchase is unconfirmed while the backend is unreachable', async () => {
+  mockApi({})
+
+  expect(await getDevice().billing.purchase('user-1')).toEqual({ outcome: 'unconfirmed' })
+})
+
 test('a purchase stays unfinished while the backend is unreachable', async () => {
   mockApi({})
   const { billing } = getDevice()
 
-  const result = await billing.purchase('user-1')
+  await billing.purchase('user-1')
 
-  expect(result).toEqual({ outcome: 'unconfirmed' })
   expect(billing.store.finishPurchase).not.toHaveBeenCalled()
 })
 

@@ -1,6 +1,6 @@
-import type { DatePickerComponent } from '@/device/datePicker'
 import type { BillingService } from '@/device/billing'
 import type { CrashReporter } from '@/device/crashReporter'
+import type { DatePickerComponent } from '@/device/datePicker'
 import type { DocumentPicker } from '@/device/documentPicker'
 import type { Files } from '@/device/files'
 import type { ImageCompressor } from '@/device/imageCompressor'

@@ -136,7 +136,9 @@ export const createCollection = <T extends Identified>(
     if (correctedChanges.some(({ operation }) => operation === 'create')) {
       return enqueueChange({ operation: 'create', record })
     }
-    const earlierChanges = correctedChanges.map((c) => (c.operation === 'update' ? c.changes : {}))
+    const earlierChanges = correctedChanges.map((change) =>
+      change.operation === 'update' ? change.changes : {},
+    )
     const mergedChanges: Partial<T> = Object.assign({}, ...earlierChanges, changes)
     return enqueueChange({ operation: 'update', record, changes: mergedChanges })
   }

@@ -5,7 +5,10 @@ import { create } from 'zustand'
 export const useIsOnline = create<boolean>(() => true)
 
 const subscribeToForeground = (listener: () => void): (() => void) => {
-  const subscription = AppState.addEventListener('change', (s) => s === 'active' && listener())
+  const subscription = AppState.addEventListener(
+    'change',
+    (state) => state === 'active' && listener(),
+  )
   return () => subscription.remove()
 }
 

@@ -1,6 +1,6 @@
 import type { PasskeyFailure } from '@/device/passkeys'
 import { getDevice } from '@/device/registry'
-import { ApiError } from '@/services/ApiError'
+import { MAX_SINGLE_LINE_LENGTH } from '@/models/fields'
 import {
   deletePasskey,
   fetchPasskeys,
@@ -10,12 +10,12 @@ import {
   verifyPasskey,
 } from '@/services/passkeyService'
 import type { Passkey } from '@/services/passkeyService'
+import { ignoreNotFound } from '@/stores/collection'
 import { createRecordCache } from '@/stores/recordCache'
 import { startSession } from '@/stores/session'
+import { truncateText } from '@/utils/text'
 
 export type PasskeyOutcome = 'succeeded' | PasskeyFailure
-
-const MAX_DEVICE_NAME_LENGTH = 200
 
 const cache = createRecordCache<Passkey>('passkeys')
 
@@ -34,18 +34,14 @@ export const addPasskey = async (): Promise<PasskeyOutcome> => {
   if ('failure' in result) {
     return result.failure
   }
-  const deviceName = passkeys.getDeviceName().slice(0, MAX_DEVICE_NAME_LENGTH)
+  const deviceName = truncateText(passkeys.getDeviceName(), MAX_SINGLE_LINE_LENGTH)
   await cache.putRecord(await registerPasskey({ credential: result.credential, deviceName }))
   return 'succeeded'
 }
 
 export const removePasskey = async (id: string): Promise<void> => {
-  await deletePasskey(id).catch((error: unknown) => {
-    // A 404 means that another phone has removed it already.
-    if (!(error instanceof ApiError && error.status === 404)) {
-      throw error
-    }
-  })
+  // A 404 means that another phone has removed it already.
+  await deletePasskey(id).catch(ignoreNotFound)
   await cache.removeRecords([id])
 }
 

@@ -20,7 +20,9 @@ export interface QueuedWrite<TPayload = unknown> {
  * write holds back later writes of its record and, if it creates the record, its dependants.
  */
 export const selectSendableWrites = (writes: QueuedWrite[]): QueuedWrite[] => {
-  const uncreatedIds = new Set(writes.filter((w) => w.createsRecord).map((w) => w.recordId))
+  const uncreatedIds = new Set(
+    writes.filter(({ createsRecord }) => createsRecord).map(({ recordId }) => recordId),
+  )
   const earlierRecordIds = new Set<string>()
   const writeByPartition = new Map<string, QueuedWrite>()
   for (const write of writes) {

@@ -43,7 +43,9 @@ const AttachmentTile = ({ attachment, label, onPress, onRemove }: AttachmentTile
   const { t } = useTranslation()
   const styles = useStyles()
   const colors = useColors()
-  const write = useQueuedWrites((writes) => writes.find((w) => w.recordId === attachment.id))
+  const write = useQueuedWrites((writes) =>
+    writes.find(({ recordId }) => recordId === attachment.id),
+  )
   const progress = useActiveUpload((upload) =>
     upload?.id === attachment.id ? upload.progress : undefined,
   )
