@@ -1,8 +1,7 @@
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 
-from handschlag.models.check import UsedCarCheck
 from handschlag.routes.dependencies import AUTHENTICATED, Context, CurrentUser, Pagination, Session
 from handschlag.schemas.base import Page
 from handschlag.schemas.check import (
@@ -14,16 +13,14 @@ from handschlag.schemas.check import (
     ItemKey,
 )
 from handschlag.services import checks
-from handschlag.services.pagination import fetch_page
 
 router = APIRouter(prefix="/checks", tags=["checks"], dependencies=[AUTHENTICATED])
 
 
-@router.get("")
-async def list_checks(session: Session, user: CurrentUser, page: Pagination) -> Page[CheckResponse]:
-    records, next_cursor = await fetch_page(session, checks.select_checks(user), UsedCarCheck, page)
-    items = [CheckResponse.model_validate(record) for record in records]
-    return Page(items=items, next_cursor=next_cursor)
+@router.get("", response_model=Page[CheckResponse])
+async def list_checks(session: Session, user: CurrentUser, page: Pagination) -> Response:
+    page_json = await checks.fetch_check_page(session, user, page)
+    return Response(page_json, media_type="application/json")
 
 
 @router.post("", status_code=201)

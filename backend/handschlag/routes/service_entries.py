@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 
 from handschlag.routes.dependencies import AUTHENTICATED, Context, CurrentUser, Pagination, Session
 from handschlag.schemas.base import Page
@@ -18,14 +18,15 @@ router = APIRouter(
 )
 
 
-@router.get("")
+@router.get("", response_model=Page[ServiceEntryResponse])
 async def list_service_entries(
     session: Session,
     user: CurrentUser,
     page: Pagination,
     vehicle_id: Annotated[UUID | None, Query(alias="vehicleId")] = None,
-) -> Page[ServiceEntryResponse]:
-    return await fetch_service_entry_page(session, user, vehicle_id, page)
+) -> Response:
+    page_json = await fetch_service_entry_page(session, user, vehicle_id, page)
+    return Response(page_json, media_type="application/json")
 
 
 @router.post("", status_code=201)

@@ -14,30 +14,52 @@ from handschlag.schemas.check import (
     MAX_ITEM_COUNT,
     MAX_ITEM_PHOTO_COUNT,
     CheckCreateRequest,
+    CheckItemResponse,
     CheckItemUpdateRequest,
+    CheckResponse,
     CheckUpdateRequest,
 )
 from handschlag.services.access import require_premium
 from handschlag.services.attachments import claim_attachments
+from handschlag.services.json_rows import (
+    fetch_json_page,
+    render_array,
+    render_object,
+    select_fields,
+)
+from handschlag.services.pagination import PageRequest
 from handschlag.services.records import get_owned_record, insert_record_once, update_record
 from handschlag.services.storage import schedule_file_cleanup
 
+ITEMS = (
+    select_fields(CheckItemResponse, CheckItem)
+    .where(CheckItem.check_id == UsedCarCheck.id)
+    .order_by(CheckItem.key)
+)
+CHECK_FIELDS = select_fields(CheckResponse, UsedCarCheck, items=render_array(ITEMS, UsedCarCheck))
+CHECK_JSON = render_object(CHECK_FIELDS, UsedCarCheck)
+
 
 def select_checks(user: User) -> Select[UsedCarCheck]:
-    return (
-        select(UsedCarCheck)
-        .where(UsedCarCheck.owner_id == user.id)
-        .options(selectinload(UsedCarCheck.items))
-    )
+    return select(UsedCarCheck).where(UsedCarCheck.owner_id == user.id)
+
+
+def select_checks_with_items(user: User) -> Select[UsedCarCheck]:
+    return select_checks(user).options(selectinload(UsedCarCheck.items))
+
+
+async def fetch_check_page(session: AsyncSession, user: User, page: PageRequest) -> str:
+    """Return the JSON of a `Page[CheckResponse]`."""
+    return await fetch_json_page(session, select_checks(user), UsedCarCheck, CHECK_JSON, page)
 
 
 async def get_check(session: AsyncSession, user: User, check_id: UUID) -> UsedCarCheck:
-    return await get_owned_record(session, select_checks(user), UsedCarCheck, check_id)
+    return await get_owned_record(session, select_checks_with_items(user), UsedCarCheck, check_id)
 
 
 async def lock_check(session: AsyncSession, user: User, check_id: UUID) -> UsedCarCheck:
     """Serialize the changes to a check. Its items are read after the lock is granted."""
-    scope = select_checks(user).with_for_update()
+    scope = select_checks_with_items(user).with_for_update()
     return await get_owned_record(session, scope, UsedCarCheck, check_id)
 
 
@@ -58,7 +80,7 @@ async def create_check(
     """A repeat returns the first result, also if the subscription has lapsed in between."""
     values = body.model_dump(exclude={"items"}) | {"owner_id": user.id}
     check, is_created = await insert_record_once(
-        session, select_checks(user), UsedCarCheck, body.id, values
+        session, select_checks_with_items(user), UsedCarCheck, body.id, values
     )
     if is_created:
         require_premium(user)
@@ -122,5 +144,6 @@ async def delete_check(
     context: AppContext, session: AsyncSession, user: User, check_id: UUID
 ) -> None:
     """Foreign keys cascade to the items and photos. Reports stay among the documents."""
-    await session.delete(await lock_check(session, user, check_id))
+    scope = select_checks(user).with_for_update()
+    await session.delete(await get_owned_record(session, scope, UsedCarCheck, check_id))
     schedule_file_cleanup(context, session, user.id)
