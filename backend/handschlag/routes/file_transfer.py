@@ -10,6 +10,7 @@ from fastapi.security import HTTPBearer
 
 from handschlag.context import AppContext
 from handschlag.database import open_transaction
+from handschlag.integrations.file_storage import CHUNK_BYTES
 from handschlag.models.stored_file import StoredFile
 from handschlag.routes.dependencies import get_auth_session, get_context
 
@@ -35,8 +36,13 @@ class UploadRoute(APIRoute):
         return handle_authenticated_request
 
 
+class DownloadResponse(FileResponse):
+    # Each chunk is read in a worker thread. Starlette's 64 KB make that the larger cost.
+    chunk_size = CHUNK_BYTES
+
+
 def build_file_response(context: AppContext, record: StoredFile, mime: str) -> FileResponse:
-    return FileResponse(
+    return DownloadResponse(
         context.settings.storage_directory / record.storage_path,
         media_type=mime,
         headers={

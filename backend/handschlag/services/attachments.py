@@ -103,6 +103,9 @@ async def copy_attachments(
     The caller decides whether `user_id` may have them, and then claims them for a parent.
     """
     await reserve_storage(context, session, user_id, sum(source.size_bytes for source in sources))
+    storage_paths = await file_storage.copy_files(
+        context.settings.storage_directory, user_id, [source.storage_path for source in sources]
+    )
     copies = [
         Attachment(
             id=uuid4(),
@@ -112,11 +115,9 @@ async def copy_attachments(
             file_name=source.file_name,
             position=source.position,
             size_bytes=source.size_bytes,
-            storage_path=await file_storage.copy_file(
-                context.settings.storage_directory, user_id, source.storage_path
-            ),
+            storage_path=storage_path,
         )
-        for source in sources
+        for source, storage_path in zip(sources, storage_paths, strict=True)
     ]
     session.add_all(copies)
     await session.flush()

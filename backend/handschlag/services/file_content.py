@@ -35,6 +35,17 @@ def is_pdf(content: BinaryIO) -> bool:
     return b"%PDF-" in content.read(PDF_HEADER_WINDOW_BYTES)
 
 
+def place_on_white(source: Image.Image) -> Image.Image:
+    """Return the pixels of `source` in a new RGB image, which has none of its metadata."""
+    image = Image.new("RGB", source.size, "white")
+    if source.has_transparency_data:
+        overlay = source.convert("RGBA")
+        image.paste(overlay, mask=overlay)
+    else:
+        image.paste(source)
+    return image
+
+
 def decode_upright_image(content: BinaryIO, type_error: Message) -> Image.Image:
     """Return the pixels alone, on white. The dimensions are checked before decoding."""
     pixel_error = PayloadTooLargeError(TOO_MANY_PIXELS.format(megapixels=MAX_MEGAPIXELS))
@@ -44,14 +55,12 @@ def decode_upright_image(content: BinaryIO, type_error: Message) -> Image.Image:
             check_size(content, MAX_IMAGE_MEGABYTES)
             if source.width * source.height > MAX_MEGAPIXELS * 1_000_000:
                 raise pixel_error
-            upright = ImageOps.exif_transpose(source).convert("RGBA")
+            ImageOps.exif_transpose(source, in_place=True)
+            return place_on_white(source)
     except Image.DecompressionBombError as error:
         raise pixel_error from error
     except (OSError, SyntaxError, ValueError) as error:
         raise InvalidInputError(type_error) from error
-    image = Image.new("RGB", upright.size, "white")
-    image.paste(upright, mask=upright)
-    return image
 
 
 def sanitize_image(content: BinaryIO, type_error: Message) -> BinaryIO:
