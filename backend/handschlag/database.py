@@ -3,7 +3,7 @@
 from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
 
-from pydantic_core import from_json
+from pydantic_core import from_json, to_json
 from sqlalchemy import URL, AdaptedConnection, event, make_url
 from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
@@ -34,6 +34,7 @@ def create_database_engine(database_url: str, pool_size: int = 5) -> AsyncEngine
         pool_size=pool_size,
         max_overflow=0,
         hide_parameters=True,
+        json_serializer=lambda value: to_json(value).decode(),
         json_deserializer=from_json,
     )
     event.listen(engine.sync_engine, "checkout", reject_closed_connection)

@@ -23,11 +23,15 @@ from handschlag.routes.registry import ROUTERS
 from handschlag.schemas.base import ErrorResponse
 from handschlag.settings import Settings
 
+GC_ALLOCATION_THRESHOLD = 50_000
+
 
 @asynccontextmanager
 async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     # Keeps the modules loaded so far out of full collections, which block the event loop.
     gc.freeze()
+    # At the default threshold, one long list or signature starts dozens of collections.
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     presence_task = asyncio.create_task(renew_presence_periodically(app.state.context))
     yield
     presence_task.cancel()
