@@ -22,6 +22,9 @@ import ToolsScreen from '@/screens/tools/ToolsScreen'
 import { useIsSignedIn } from '@/stores/session'
 
 const NARROW_SCREEN_WIDTH = 360
+// On a narrower screen, equal tabs leave no gap between two long labels.
+const MIN_WIDTH_FOR_EQUAL_TABS = 390
+const TAB_PADDING_IN_CHARACTERS = 2
 
 interface TabDefinition {
   name: keyof TabParamList
@@ -57,6 +60,8 @@ const TabNavigator = () => {
   const { width } = useWindowDimensions()
   const isSignedIn = useIsSignedIn()
   const [initialRouteName] = useState<keyof TabParamList>(isSignedIn ? 'Garage' : 'Guide')
+  const getTabWeight = (label: string): number =>
+    width < MIN_WIDTH_FOR_EQUAL_TABS ? label.length + TAB_PADDING_IN_CHARACTERS : 1
 
   return (
     <>
@@ -78,7 +83,6 @@ const TabNavigator = () => {
               {children}
             </AppText>
           ),
-          tabBarItemStyle: styles.tab,
           tabBarStyle: {
             height: layout.tabBarHeight + insets.bottom,
             backgroundColor: colors.surface,
@@ -92,6 +96,7 @@ const TabNavigator = () => {
             name={name}
             options={{
               title: t(`common.tabs.${name}`),
+              tabBarItemStyle: { flex: getTabWeight(t(`common.tabs.${name}`)) },
               tabBarIcon: ({ focused, color }) => (
                 <Icon name={focused ? activeIcon : icon} size={24} color={color} />
               ),
@@ -115,10 +120,8 @@ const TabNavigator = () => {
 }
 
 const styles = StyleSheet.create({
-  // Each tab takes the width of its label and an equal share of the rest, so the gaps are equal.
-  // Yoga ignores `flexBasis: 'auto'` unless the navigator's `flex: 1` is reset.
-  tab: { flex: 0, flexGrow: 1, flexShrink: 1, flexBasis: 'auto' },
-  label: { fontFamily: fonts.medium },
+  // Extends into the tab's padding, which "Dokumente" needs.
+  label: { maxWidth: '120%', marginHorizontal: -5, fontFamily: fonts.medium },
   narrowLabel: { fontSize: 10.5 },
 })
 
