@@ -11,7 +11,7 @@ export default {
   continueAsGuest: 'Als Gast fortfahren',
   sessionExpired: 'Deine Anmeldung ist abgelaufen. Melde dich erneut an, es geht nichts verloren.',
   signIn: 'Anmelden',
-  signInPrompt: 'Melde dich kostenlos an',
+  signInPrompt: 'Kostenlos anmelden',
   guestMessages: {
     Garage: 'Mit einem Konto behältst du deine Fahrzeuge und ihre Daten im Blick.',
     Calendar: 'Mit einem Konto erinnern wir dich rechtzeitig an HU, Versicherung und Inspektion.',
@@ -22,6 +22,7 @@ export default {
   codeTitle: 'Schau in dein Postfach',
   codeMessage: 'Wir haben einen sechsstelligen Code an {{email}} geschickt. Er gilt 10 Minuten.',
   code: 'Anmeldecode',
+  codeHint: 'Nichts angekommen? Sieh im Spam-Ordner nach.',
   codeIncomplete: 'Der Code hat sechs Ziffern.',
   resendCode: 'Neuen Code senden',
   codeResent: 'Ein neuer Code ist unterwegs.',

@@ -24,6 +24,7 @@ export default {
   codeTitle: 'Check your inbox',
   codeMessage: 'We sent a six-digit code to {{email}}. It is valid for 10 minutes.',
   code: 'Sign-in code',
+  codeHint: 'Nothing there? Check your spam folder.',
   codeIncomplete: 'The code has six digits.',
   resendCode: 'Send a new code',
   codeResent: 'A new code is on its way.',

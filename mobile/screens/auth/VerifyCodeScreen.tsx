@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
@@ -11,17 +11,24 @@ import TextField from '@/components/TextField'
 import { fonts } from '@/config/theme'
 import { useAction } from '@/hooks/useAction'
 import type { ScreenProps } from '@/navigation/types'
-import { requestSignInCode, verifySignInCode } from '@/services/authService'
+import { verifySignInCode } from '@/services/authService'
+import { clearPendingSignIn, sendSignInCode } from '@/stores/pendingSignIn'
 import { startSession } from '@/stores/session'
+import { playHaptic } from '@/utils/haptics'
 import { showToast } from '@/utils/toast'
 
 const CODE_LENGTH = 6
 
-const VerifyCodeScreen = ({ route }: ScreenProps<'VerifyCode'>) => {
+const VerifyCodeScreen = ({ navigation, route }: ScreenProps<'VerifyCode'>) => {
   const { t } = useTranslation()
   const { email } = route.params
   const [code, setCode] = useState('')
   const [error, setError] = useState<string>()
+
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => void clearPendingSignIn()),
+    [navigation],
+  )
 
   const verifyCode = useAction(
     async (verificationCode: string) => {
@@ -29,13 +36,18 @@ const VerifyCodeScreen = ({ route }: ScreenProps<'VerifyCode'>) => {
         setError(t('auth.codeIncomplete'))
         return
       }
-      await startSession(await verifySignInCode({ email, verificationCode }))
+      const session = await verifySignInCode({ email, verificationCode })
+      await clearPendingSignIn()
+      await startSession(session)
     },
-    (message) => setError(message),
+    (message) => {
+      playHaptic('error')
+      setError(message)
+    },
   )
 
   const resendCode = useAction(async () => {
-    await requestSignInCode({ email })
+    await sendSignInCode(email)
     setCode('')
     setError(undefined)
     showToast(t('auth.codeResent'))
@@ -71,10 +83,12 @@ const VerifyCodeScreen = ({ route }: ScreenProps<'VerifyCode'>) => {
           label={t('auth.code')}
           value={code}
           error={error}
+          hint={t('auth.codeHint')}
           onChangeText={changeCode}
           inputMode="numeric"
           autoComplete="one-time-code"
           autoFocus
+          maxFontSizeMultiplier={1.4}
           style={styles.code}
         />
       </Card>

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import ListRow from '@/components/ListRow'
+import AppText from '@/components/AppText'
+import IconTile from '@/components/IconTile'
 
 const FEATURES = [
   { key: 'contract', icon: 'file-sign' },
@@ -16,11 +17,13 @@ const WelcomeFeatures = () => {
     <View style={styles.list}>
       {FEATURES.map(({ key, icon }) => (
         <View key={key} style={styles.row}>
-          <ListRow
-            icon={icon}
-            title={t(`auth.features.${key}.title`)}
-            subtitle={t(`auth.features.${key}.text`)}
-          />
+          <IconTile icon={icon} />
+          <View accessible style={styles.texts}>
+            <AppText variant="bodyStrong">{t(`auth.features.${key}.title`)}</AppText>
+            <AppText variant="caption" isSecondary>
+              {t(`auth.features.${key}.text`)}
+            </AppText>
+          </View>
         </View>
       ))}
     </View>
@@ -28,9 +31,9 @@ const WelcomeFeatures = () => {
 }
 
 const styles = StyleSheet.create({
-  list: { marginBottom: 16 },
-  // Cancels the padding that a row has inside a card.
-  row: { marginHorizontal: -16, marginVertical: -5 },
+  list: { gap: 14, marginBottom: 16 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  texts: { flex: 1, gap: 2 },
 })
 
 export default WelcomeFeatures

@@ -3,10 +3,15 @@ import { Image, View } from 'react-native'
 
 import LOGO from '@/assets/logo.png'
 import AppText from '@/components/AppText'
+import IconButton from '@/components/IconButton'
 import { contentColumn } from '@/config/theme'
 import { createThemedStyles, useColors } from '@/hooks/useTheme'
 
-const WelcomeHero = () => {
+interface WelcomeHeroProps {
+  onClose?: () => void
+}
+
+const WelcomeHero = ({ onClose }: WelcomeHeroProps) => {
   const { t } = useTranslation()
   const styles = useStyles()
   const colors = useColors()
@@ -26,8 +31,20 @@ const WelcomeHero = () => {
         <AppText role="heading" variant="display" maxFontSizeMultiplier={1.3} style={styles.text}>
           {t('common.appName')}
         </AppText>
-        <AppText style={[styles.text, styles.tagline]}>{t('auth.tagline')}</AppText>
+        <AppText maxFontSizeMultiplier={1.5} style={[styles.text, styles.tagline]}>
+          {t('auth.tagline')}
+        </AppText>
       </View>
+      {onClose && (
+        <View style={styles.close}>
+          <IconButton
+            icon="close"
+            label={t('common.close')}
+            color={colors.onHeader}
+            onPress={onClose}
+          />
+        </View>
+      )}
     </View>
   )
 }
@@ -35,6 +52,7 @@ const WelcomeHero = () => {
 const useStyles = createThemedStyles((colors) => ({
   hero: { flexGrow: 1, justifyContent: 'flex-end', backgroundColor: colors.header },
   content: { ...contentColumn, gap: 4, padding: 24 },
+  close: { position: 'absolute', top: 6, right: 6 },
   logo: {
     width: 64,
     height: 64,

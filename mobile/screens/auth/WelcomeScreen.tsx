@@ -1,8 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import { useNavigation } from '@react-navigation/native'
+import { useEffect } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -17,17 +18,21 @@ import type { SignInForm } from '@/models/signInForm'
 import WelcomeFeatures from '@/screens/auth/WelcomeFeatures'
 import WelcomeHero from '@/screens/auth/WelcomeHero'
 import PasskeySignInButton from '@/screens/passkeys/PasskeySignInButton'
-import { requestSignInCode } from '@/services/authService'
+import { readPendingEmail, sendSignInCode } from '@/stores/pendingSignIn'
 import { continueAsGuest, useSession } from '@/stores/session'
 
 // Keeps the "Send code" button visible above the keyboard.
 const KEYBOARD_CLEARANCE = 100
+// With less height, the feature list would push the ways to sign in off the screen.
+const MIN_HEIGHT_FOR_FEATURES = 715
 
 const WelcomeScreen = () => {
   const { t } = useTranslation()
   const styles = useStyles()
   const navigation = useNavigation()
   const insets = useSafeAreaInsets()
+  const { height, fontScale } = useWindowDimensions()
+  const showsFeatures = (height - insets.top - insets.bottom) / fontScale >= MIN_HEIGHT_FOR_FEATURES
   const isGuest = useSession(({ status }) => status === 'guest')
   const hasExpired = useSession((session) => session.hasExpired)
   const form = useForm<SignInForm>({
@@ -35,9 +40,13 @@ const WelcomeScreen = () => {
     defaultValues: { email: '' },
   })
 
+  useEffect(() => {
+    void readPendingEmail().then((email) => email && navigation.navigate('VerifyCode', { email }))
+  }, [navigation])
+
   const sendCode = useAction(
     form.handleSubmit(async ({ email }) => {
-      await requestSignInCode({ email })
+      await sendSignInCode(email)
       navigation.navigate('VerifyCode', { email })
     }),
     (message) => form.setError('email', { message }),
@@ -52,9 +61,9 @@ const WelcomeScreen = () => {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.scrollContent, { paddingBottom: insets.bottom }]}
       >
-        <WelcomeHero />
+        <WelcomeHero onClose={isGuest ? navigation.goBack : undefined} />
         <View style={styles.content}>
-          <WelcomeFeatures />
+          {showsFeatures && <WelcomeFeatures />}
           {hasExpired && <Banner message={t('auth.sessionExpired')} />}
           <FormTextField
             control={form.control}
