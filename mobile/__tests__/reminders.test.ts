@@ -48,7 +48,7 @@ test('a reminder fires at 09:00 local time, also across a daylight-saving change
     {
       id: APPOINTMENT_ID,
       title: 'Inspection (HU)',
-      body: 'VW Golf: due in 7 days, on 2 Apr 2027',
+      body: 'VW Golf: due in 7 days, on 2\u00a0Apr\u00a02027',
       triggerTime: '2027-03-26T08:00:00.000Z',
     },
   ])

@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native'
 import AppText from '@/components/AppText'
 import Icon from '@/components/Icon'
 import type { IconName } from '@/components/Icon'
-import { layout } from '@/config/theme'
+import { layout, MAX_BAR_FONT_SCALE } from '@/config/theme'
 import type { Tone } from '@/config/theme'
 import { useColors } from '@/hooks/useTheme'
 
@@ -32,15 +32,16 @@ const Banner = ({
     !isFullWidth && styles.rounded,
     { backgroundColor: colors.tones[tone].fill },
   ]
+  const textProps = { tone, ...(isFullWidth && { maxFontSizeMultiplier: MAX_BAR_FONT_SCALE }) }
   const content = (
     <>
       <Icon name={icon} tone={tone} size={20} />
       <View aria-live="polite" style={styles.texts}>
-        <AppText variant={isFullWidth ? 'captionStrong' : 'caption'} tone={tone}>
+        <AppText variant={isFullWidth ? 'captionStrong' : 'caption'} {...textProps}>
           {message}
         </AppText>
         {actionLabel && (
-          <AppText variant="captionStrong" tone={tone}>
+          <AppText variant="captionStrong" {...textProps}>
             {actionLabel}
           </AppText>
         )}

@@ -18,8 +18,8 @@ const ButtonRow = ({ primary, secondary }: ButtonRowProps) => (
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
-  secondary: { flexGrow: 1, maxWidth: '100%' },
-  primary: { flexGrow: 4, maxWidth: '100%' },
+  secondary: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: 12 },
+  primary: { flexGrow: 4, maxWidth: '100%', paddingHorizontal: 12 },
 })
 
 export default ButtonRow

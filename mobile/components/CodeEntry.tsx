@@ -85,6 +85,7 @@ const CodeEntry = ({ kind, label, code, onChange, onComplete, error }: CodeEntry
         autoCapitalize="characters"
         autoComplete="off"
         returnKeyType="done"
+        maxFontSizeMultiplier={1.2}
         style={styles.code}
       />
       {scanner === 'denied' && (

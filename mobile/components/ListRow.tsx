@@ -11,23 +11,36 @@ import { createThemedStyles } from '@/hooks/useTheme'
 
 export interface ListRowProps {
   title: string
+  /** Truncates the title after this many lines. */
+  titleLineCount?: number
   subtitle?: string
   icon?: IconName
   tone?: Tone
-  /** Replaces the chevron of a pressable row. */
+  /** Replaces the chevron of a pressable row; false shows nothing. */
   trailing?: ReactNode
   onPress?: () => void
   /** Shown below the subtitle. */
   children?: ReactNode
 }
 
-const ListRow = ({ title, subtitle, icon, tone, trailing, onPress, children }: ListRowProps) => {
+const ListRow = ({
+  title,
+  titleLineCount,
+  subtitle,
+  icon,
+  tone,
+  trailing,
+  onPress,
+  children,
+}: ListRowProps) => {
   const styles = useStyles()
   const content = (
     <>
       {icon && <IconTile icon={icon} tone={tone} />}
       <View style={styles.texts}>
-        <AppText variant="bodyStrong">{title}</AppText>
+        <AppText variant="bodyStrong" numberOfLines={titleLineCount}>
+          {title}
+        </AppText>
         {subtitle ? (
           <AppText variant="caption" isSecondary>
             {subtitle}

@@ -6,6 +6,8 @@ import { Modal, Portal } from 'react-native-paper'
 import type { ModalProps } from 'react-native-paper'
 import { create } from 'zustand'
 
+import { hideToast } from '@/utils/toast'
+
 /** The open overlays, bottom first. */
 const useOverlayIds = create<string[]>(() => [])
 
@@ -51,6 +53,7 @@ const Overlay = ({ title, ...modalProps }: OverlayProps) => {
       return
     }
     Keyboard.dismiss()
+    hideToast()
     useOverlayIds.setState((ids) => [...ids, overlayId], true)
     return () => useOverlayIds.setState((ids) => ids.filter((id) => id !== overlayId), true)
   }, [isOpen, overlayId])

@@ -1,12 +1,12 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import AppText from '@/components/AppText'
 import FilePlaceholder from '@/components/FilePlaceholder'
+import { objectColors } from '@/config/theme'
 import { getDevice } from '@/device/registry'
 import type { FileState } from '@/hooks/useFileUri'
-import { createThemedStyles } from '@/hooks/useTheme'
 
 interface PdfPreviewProps {
   file: FileState
@@ -16,7 +16,6 @@ interface PdfPreviewProps {
 /** Fills its parent with a PDF's pages, or with the file's loading or error state. */
 const PdfPreview = ({ file, loadingLabel }: PdfPreviewProps) => {
   const { t } = useTranslation()
-  const styles = useStyles()
   const [position, setPosition] = useState({ uri: '', pageNumber: 1, pageCount: 1 })
   const [unreadableUri, setUnreadableUri] = useState<string>()
   const { PdfPages } = getDevice().pdfViewer
@@ -51,8 +50,9 @@ const PdfPreview = ({ file, loadingLabel }: PdfPreviewProps) => {
   )
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   container: { flex: 1 },
+  // Lies on white pages in both colour schemes.
   pageIndicator: {
     position: 'absolute',
     bottom: 12,
@@ -60,10 +60,10 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: 12,
     paddingVertical: 6,
     borderRadius: 999,
-    backgroundColor: colors.text,
+    backgroundColor: objectColors.black,
     pointerEvents: 'none',
   },
-  pageText: { color: colors.surface },
-}))
+  pageText: { color: objectColors.paper },
+})
 
 export default PdfPreview

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import AppText from '@/components/AppText'
 import IconButton from '@/components/IconButton'
 import type { IconButtonProps } from '@/components/IconButton'
-import { contentColumn } from '@/config/theme'
+import { contentColumn, MAX_BAR_FONT_SCALE } from '@/config/theme'
 import { createThemedStyles, useColors } from '@/hooks/useTheme'
 
 export interface ScreenHeaderProps {
@@ -38,7 +38,7 @@ const ScreenHeader = ({ title, isTab = false, actions = [] }: ScreenHeaderProps)
           role="heading"
           variant={isTab ? 'headline' : 'subtitle'}
           numberOfLines={1}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           style={[styles.title, isTab && styles.tabTitle]}
         >
           {title}

@@ -3,7 +3,7 @@ import { TextInput, View } from 'react-native'
 
 import Icon from '@/components/Icon'
 import IconButton from '@/components/IconButton'
-import { layout, typography } from '@/config/theme'
+import { layout, MAX_BAR_FONT_SCALE, typography } from '@/config/theme'
 import { useSelectionColors } from '@/hooks/useSelectionColors'
 import { createThemedStyles, useColors } from '@/hooks/useTheme'
 
@@ -30,7 +30,7 @@ const SearchField = ({ label, value, onChangeText }: SearchFieldProps) => {
         {...selectionColors}
         autoCorrect={false}
         returnKeyType="search"
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         value={value}
         onChangeText={onChangeText}
         style={styles.input}

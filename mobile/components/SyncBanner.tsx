@@ -19,7 +19,7 @@ const SyncBanner = ({ isPaused = false }: SyncBannerProps) => {
   const isOnline = useIsOnline()
   const isRetrying = useIsRetrying()
   const isSyncPaused = isPaused || isRetrying || !isOnline
-  const refusedCount = useQueuedWrites((writes) => writes.filter((w) => w.refusal).length)
+  const refusedCount = useQueuedWrites((writes) => writes.filter(({ refusal }) => refusal).length)
   const waitingCount = useQueuedWrites((writes) =>
     isSyncPaused ? writes.length - refusedCount : 0,
   )

@@ -7,7 +7,7 @@ import type { ToastConfig } from 'react-native-toast-message'
 
 import AppText from '@/components/AppText'
 import Icon from '@/components/Icon'
-import { layout } from '@/config/theme'
+import { layout, MAX_BAR_FONT_SCALE } from '@/config/theme'
 import { createThemedStyles, useColors } from '@/hooks/useTheme'
 import { useToastClearance } from '@/hooks/useToastClearance'
 
@@ -32,7 +32,9 @@ const ToastMessage = ({ message, isError }: ToastMessageProps) => {
   return (
     <View style={styles.toast}>
       <Icon name={isError ? 'alert-circle' : 'check-circle'} color={onToast} />
-      <AppText style={styles.message}>{message}</AppText>
+      <AppText maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.message}>
+        {message}
+      </AppText>
     </View>
   )
 }
@@ -57,7 +59,6 @@ const ToastHost = () => {
         bottomOffset={12}
         avoidKeyboard={false}
         swipeable={false}
-        visibilityTime={2500}
       />
     </View>
   )

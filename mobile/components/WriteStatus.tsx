@@ -13,7 +13,7 @@ interface WriteStatusProps {
 const WriteStatus = ({ recordId }: WriteStatusProps) => {
   const { t } = useTranslation()
   const isRetrying = useIsRetrying()
-  const write = useQueuedWrites((writes) => writes.find((w) => w.recordId === recordId))
+  const write = useQueuedWrites((writes) => writes.find((queued) => queued.recordId === recordId))
 
   if (!write || (!write.refusal && !isRetrying)) {
     return null

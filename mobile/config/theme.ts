@@ -112,6 +112,9 @@ export const typography = {
   pill: { fontFamily: fonts.semibold, fontSize: 12, lineHeight: 16 },
 }
 
+/** The largest text scale in bars that cannot scroll and would crowd out the content. */
+export const MAX_BAR_FONT_SCALE = 1.4
+
 export const layout = {
   radius: 10,
   screenPadding: 16,

@@ -9,9 +9,9 @@ export interface CheckDetail {
   value: string
 }
 
-/** Turns `2019-05` into `05/2019`, as adverts write it. */
-export const formatRegistrationMonth = (month: string): string =>
-  month.split('-').reverse().join('/')
+/** Turns `2019-05` into `05/2019`, as adverts write it, or into `05/19`. */
+export const formatRegistrationMonth = (month: string, hasShortYear = false): string =>
+  `${month.slice(5, 7)}/${month.slice(hasShortYear ? 2 : 0, 4)}`
 
 /** Returns `note` as one line, which ends in an ellipsis if it exceeds `maxLength`. */
 export const abridgeNote = (note: string | null, maxLength: number): string =>

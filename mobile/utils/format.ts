@@ -7,15 +7,16 @@ import type { Locale } from '@/services/apiTypes'
 
 // Each function uses the UI language unless given a `locale`. PDFs pass 'de'.
 
+// No-break spaces keep a short date on one line.
 const DATE_PATTERNS = {
   numeric: { de: 'dd.MM.yyyy', en: 'dd/MM/yyyy' },
-  medium: { de: 'd. MMM yyyy', en: 'd MMM yyyy' },
+  medium: { de: 'd.\u00a0MMM\u00a0yyyy', en: 'd\u00a0MMM\u00a0yyyy' },
   long: { de: 'EEEE, d. MMMM yyyy', en: 'EEEE, d MMMM yyyy' },
-  dayMonth: { de: 'd. MMM', en: 'd MMM' },
+  dayMonth: { de: 'd.\u00a0MMM', en: 'd\u00a0MMM' },
   monthYear: { de: 'LLLL yyyy', en: 'LLLL yyyy' },
   month: { de: 'LLL', en: 'LLL' },
   weekday: { de: 'cccccc', en: 'cccccc' },
-  dateTime: { de: "d. MMM yyyy, HH:mm 'Uhr'", en: 'd MMM yyyy, HH:mm' },
+  dateTime: { de: "d.\u00a0MMM\u00a0yyyy, HH:mm\u00a0'Uhr'", en: 'd\u00a0MMM\u00a0yyyy, HH:mm' },
 }
 const DATE_LOCALES = { de, en: enGB }
 

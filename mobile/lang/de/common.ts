@@ -85,8 +85,8 @@ export default {
   },
   sync: {
     paused: 'Synchronisierung pausiert',
-    waiting_one: '{{count}} Änderung wartet',
-    waiting_other: '{{count}} Änderungen warten',
+    waiting_one: '{{count}}\u00a0Änderung\u00a0wartet',
+    waiting_other: '{{count}}\u00a0Änderungen\u00a0warten',
     refused_one: '{{count}} Änderung wurde abgelehnt',
     refused_other: '{{count}} Änderungen wurden abgelehnt',
     title: 'Offene Änderungen',

@@ -3,7 +3,7 @@ export default {
   summary: 'Ohne Code anmelden',
   emptyTitle: 'Ohne Code anmelden',
   explanation:
-    'Mit einem Passkey meldest du dich per Gesicht, Fingerabdruck oder Displaysperre an. Der Code per E-Mail funktioniert weiterhin.',
+    'Mit einem Passkey meldest du dich per Gesicht, Fingerabdruck oder Displaysperre an. Der Anmeldecode funktioniert weiterhin.',
   add: 'Passkey hinzufügen',
   added: 'Passkey hinzugefügt.',
   addFailed: 'Das hat nicht geklappt. Prüfe, ob dein Handy eine Displaysperre hat.',

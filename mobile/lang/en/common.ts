@@ -87,8 +87,8 @@ export default {
   },
   sync: {
     paused: 'Sync paused',
-    waiting_one: '{{count}} change waiting',
-    waiting_other: '{{count}} changes waiting',
+    waiting_one: '{{count}}\u00a0change waiting',
+    waiting_other: '{{count}}\u00a0changes waiting',
     refused_one: '{{count}} change was refused',
     refused_other: '{{count}} changes were refused',
     title: 'Pending changes',

@@ -16,7 +16,7 @@ interface PaywallFooterProps {
 const PaywallFooter = ({ paywall }: PaywallFooterProps) => {
   const { t } = useTranslation()
   const isOnline = useIsOnline()
-  const { product, productState, notice, openOutcome, purchase, restore } = paywall
+  const { product, productState, notice, unresolvedOutcome, purchase, restore } = paywall
   const noticeBanner = notice && (
     <Banner
       icon={notice.tone === 'defect' ? 'alert-circle-outline' : 'information-outline'}
@@ -24,9 +24,9 @@ const PaywallFooter = ({ paywall }: PaywallFooterProps) => {
     />
   )
 
-  const getObstacle = () => {
-    if (openOutcome) {
-      return { icon: 'clock-outline', message: t(`billing.outcomes.${openOutcome}`) } as const
+  const getUnavailableReason = () => {
+    if (unresolvedOutcome) {
+      return { icon: 'clock-outline', message: t(`billing.outcomes.${unresolvedOutcome}`) } as const
     }
     if (!isOnline) {
       return { icon: 'cloud-off-outline', message: t('billing.offline') } as const
@@ -40,15 +40,15 @@ const PaywallFooter = ({ paywall }: PaywallFooterProps) => {
     return null
   }
 
-  const obstacle = getObstacle()
-  if (obstacle) {
+  const unavailableReason = getUnavailableReason()
+  if (unavailableReason) {
     return (
       <>
         {noticeBanner}
-        <Banner {...obstacle} />
+        <Banner {...unavailableReason} />
         <Button
           variant="outline"
-          label={t(openOutcome ? 'billing.checkStatus' : 'common.retry')}
+          label={t(unresolvedOutcome ? 'billing.checkStatus' : 'common.retry')}
           isLoading={productState.isRefreshing}
           onPress={productState.refresh}
         />

@@ -72,9 +72,7 @@ const SubscriptionSection = () => {
           icon="restore"
           tone="neutral"
           title={t('billing.restore')}
-          trailing={
-            restore.isPending ? <ActivityIndicator aria-hidden color={colors.accent} /> : undefined
-          }
+          trailing={restore.isPending && <ActivityIndicator aria-hidden color={colors.accent} />}
           onPress={restore.run}
         />
       )}

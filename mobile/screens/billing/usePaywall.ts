@@ -33,10 +33,10 @@ export const usePaywall = () => {
   const [product, setProduct] = useState<StoreProduct | null>()
   const [notice, setNotice] = useState<PaywallNotice | null>(null)
   // A second purchase must not start while the first one awaits confirmation.
-  const [openOutcome, setOpenOutcome] = useState<'pending' | 'unconfirmed' | null>(null)
+  const [unresolvedOutcome, setUnresolvedOutcome] = useState<'pending' | 'unconfirmed' | null>(null)
   const productState = useRefresh(useCallback(() => loadProduct().then(setProduct), []))
 
-  const showFailure = (storeMessage: string) => (_message: string, error: unknown) => {
+  const createFailureHandler = (storeMessage: string) => (_message: string, error: unknown) => {
     playHaptic('error')
     setNotice({ tone: 'defect', message: error instanceof ApiError ? error.message : storeMessage })
   }
@@ -50,10 +50,10 @@ export const usePaywall = () => {
       } else if (result.outcome === 'cancelled') {
         setNotice({ tone: 'neutral', message: t('billing.outcomes.cancelled') })
       } else {
-        setOpenOutcome(result.outcome)
+        setUnresolvedOutcome(result.outcome)
       }
     },
-    showFailure(t('billing.outcomes.refused')),
+    createFailureHandler(t('billing.outcomes.refused')),
   )
 
   const restore = useAction(
@@ -63,10 +63,10 @@ export const usePaywall = () => {
         setNotice({ tone: 'neutral', message: t('billing.nothingToRestore') })
       }
     },
-    showFailure(t('billing.restoreFailed')),
+    createFailureHandler(t('billing.restoreFailed')),
   )
 
-  return { product, productState, notice, openOutcome, purchase, restore }
+  return { product, productState, notice, unresolvedOutcome, purchase, restore }
 }
 
 export type Paywall = ReturnType<typeof usePaywall>

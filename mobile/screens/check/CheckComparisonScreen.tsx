@@ -90,7 +90,7 @@ const CheckComparisonScreen = ({ navigation, route }: ScreenProps<'CheckComparis
           cars={cars}
           renderCell={(car) => {
             const month = car.check.firstRegistrationMonth
-            return renderValue(car, month && formatRegistrationMonth(month))
+            return renderValue(car, month && formatRegistrationMonth(month, isCompact))
           }}
         />
       </Card>

@@ -76,7 +76,7 @@ const CheckStepCard = ({ check, step, onAdvance }: CheckStepCardProps) => {
             />
           )}
         </View>
-        <View style={[styles.texts, !showsDetails && styles.uniformTexts]}>
+        <View style={styles.texts}>
           <AppText role="heading" variant="title">
             {t(`checks.items.${step.key}.question`)}
           </AppText>
@@ -119,9 +119,8 @@ const styles = StyleSheet.create({
   container: { gap: 8 },
   header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   pills: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
-  texts: { gap: 8 },
-  // Fits most items, so that OK stays under the thumb from step to step.
-  uniformTexts: { minHeight: 180 },
+  // The height fits most items, so that the ratings stay under the thumb from step to step.
+  texts: { gap: 8, minHeight: 180 },
 })
 
 export default CheckStepCard

@@ -12,6 +12,7 @@ import type { CheckStep } from '@/utils/checks'
 
 // Five columns share the screen's width, so their text cannot grow as far as other text.
 const MAX_CELL_FONT_SCALE = 1.4
+const MAX_COMPACT_CELL_FONT_SCALE = 1.15
 
 export interface ComparedCar {
   /** Tells two cars of the same model apart. */
@@ -45,7 +46,7 @@ export const CellText = ({ text, tone, isCompact }: CellTextProps) => (
     numberOfLines={1}
     adjustsFontSizeToFit
     minimumFontScale={0.7}
-    maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+    maxFontSizeMultiplier={isCompact ? MAX_COMPACT_CELL_FONT_SCALE : MAX_CELL_FONT_SCALE}
   >
     {text}
   </AppText>

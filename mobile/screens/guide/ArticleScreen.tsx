@@ -37,7 +37,7 @@ const ArticleScreen = ({ navigation, route }: ScreenProps<'Article'>) => {
     <Screen title={t('common.tabs.Guide')} banner={null}>
       <View style={styles.introduction}>
         <Pill label={t(`guide.topics.${topic}`)} {...appearance} />
-        <AppText role="heading" variant="headline" maxFontSizeMultiplier={1.5}>
+        <AppText role="heading" variant="headline">
           {article.title}
         </AppText>
         <AppText variant="caption" isSecondary>

@@ -3,12 +3,12 @@ import { useCallback, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import Card from '@/components/Card'
 import ListRow from '@/components/ListRow'
 import RecordList from '@/components/RecordList'
 import Screen from '@/components/Screen'
 import SearchField from '@/components/SearchField'
 import { layout } from '@/config/theme'
+import { useIsNarrow } from '@/hooks/useIsNarrow'
 import { useLocale } from '@/hooks/useLocale'
 import { useRefresh } from '@/hooks/useRefresh'
 import { searchArticles } from '@/screens/guide/searchArticles'
@@ -20,6 +20,7 @@ import { refreshArticles, useArticlesByLocale } from '@/stores/articles'
 const GuideScreen = () => {
   const { t } = useTranslation()
   const navigation = useNavigation()
+  const isNarrow = useIsNarrow()
   const locale = useLocale()
   const articles = useArticlesByLocale((articlesByLocale) => articlesByLocale[locale])
   const refreshState = useRefresh(useCallback(() => refreshArticles(locale), [locale]))
@@ -43,6 +44,7 @@ const GuideScreen = () => {
         <RecordList
           key="matches"
           hasLoaded
+          isDivided
           items={matches}
           refreshState={refreshState}
           getHeading={() => t('guide.matchCount', { count: matches.length })}
@@ -53,14 +55,12 @@ const GuideScreen = () => {
             action: { label: t('guide.showAll'), onPress: () => setQuery('') },
           }}
           renderItem={(article) => (
-            <Card isDivided>
-              <ListRow
-                title={article.title}
-                subtitle={article.summary}
-                onPress={() => openArticle(article)}
-                {...APPEARANCE_BY_TOPIC[article.topic]}
-              />
-            </Card>
+            <ListRow
+              title={article.title}
+              subtitle={article.summary}
+              onPress={() => openArticle(article)}
+              {...(!isNarrow && APPEARANCE_BY_TOPIC[article.topic])}
+            />
           )}
         />
       ) : (

@@ -29,23 +29,14 @@ const PasskeysScreen = () => {
     }
   })
 
+  const addAction = getDevice().passkeys.isSupported() ? (
+    <Button icon="plus" label={t('passkeys.add')} isLoading={add.isPending} onPress={add.run} />
+  ) : (
+    <Banner message={t('passkeys.unsupported')} />
+  )
+
   return (
-    <Screen
-      title={t('passkeys.title')}
-      isScrollable={false}
-      footer={
-        getDevice().passkeys.isSupported() ? (
-          <Button
-            icon="plus"
-            label={t('passkeys.add')}
-            isLoading={add.isPending}
-            onPress={add.run}
-          />
-        ) : (
-          <Banner message={t('passkeys.unsupported')} />
-        )
-      }
-    >
+    <Screen title={t('passkeys.title')} isScrollable={false} footer={hasLoaded && addAction}>
       <RecordList
         items={passkeys}
         hasLoaded={hasLoaded}
