@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright'
-import type { Page } from '@playwright/test'
+import type { Locator, Page } from '@playwright/test'
 
 import de from '../../mobile/lang/de'
 import en from '../../mobile/lang/en'
@@ -36,6 +36,10 @@ const listSeriousViolations = async (page: Page) => {
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(({ id, nodes }) => `${id}: ${nodes[0].html}`)
 }
+
+/** Moves content from below the fold to the top of its scroll view. */
+export const scrollToTop = (locator: Locator) =>
+  locator.evaluate((element) => element.scrollIntoView({ block: 'start' }))
 
 /** Runs `visitScreens` once per variant, into `e2e/screenshots/<variant>/<tour>-<name>.png`. */
 export const defineTour = (tourName: string, visitScreens: (tour: Tour) => Promise<void>) => {

@@ -1,5 +1,5 @@
 import { pressButton, setApiReachable } from '../support/actions'
-import { defineTour } from '../support/tour'
+import { defineTour, scrollToTop } from '../support/tour'
 
 defineTour('guide', async ({ openPhone, capture, texts, locale }) => {
   const { page, api } = await openPhone()
@@ -11,9 +11,15 @@ defineTour('guide', async ({ openPhone, capture, texts, locale }) => {
   await pressButton(page, texts.auth.continueAsGuest)
   await page.getByText(articles[0].title).waitFor()
   await capture(page, 'topics')
+  await page.mouse.move(100, 400)
+  await page.mouse.wheel(0, 10_000)
+  await capture(page, 'topics-end')
 
+  await page.mouse.wheel(0, -10_000)
   await openArticle('change-of-keeper')
   await capture(page, 'article')
+  await scrollToTop(page.getByText('1', { exact: true }))
+  await capture(page, 'article-steps')
   await page.getByText(texts.guide.related).scrollIntoViewIfNeeded()
   await capture(page, 'article-end')
   await openArticle('registration-certificate')
@@ -31,11 +37,16 @@ defineTour('guide', async ({ openPhone, capture, texts, locale }) => {
   await page.getByRole('button', { name: texts.common.retry }).waitFor()
   await capture(page, 'offline-without-cache')
 
+  await page.route('**/articles?*', () => {})
+  await page.reload()
+  await page.getByRole('progressbar').waitFor()
+  await capture(page, 'loading')
+
   // An unparsable review date makes the reader throw.
   await page.route('**/articles?*', (route) =>
     route.fulfill({ json: { items: [{ ...articles[0], reviewedOn: 'invalid' }] } }),
   )
-  await pressButton(page, texts.common.retry)
+  await page.reload()
   await openArticle('change-of-keeper')
   await page.getByText(texts.settings.crash.title).waitFor()
   await capture(page, 'recovery')

@@ -1,4 +1,4 @@
-import { pressButton } from '../support/actions'
+import { pressButton, setApiReachable } from '../support/actions'
 import { addVirtualAuthenticator, openPasskeys, signOutFromPasskeys } from '../support/passkeys'
 import { defineTour } from '../support/tour'
 
@@ -6,7 +6,13 @@ defineTour('passkeys', async ({ openPhone, capture, texts }) => {
   const { passkeys } = texts
   const { page } = await openPhone({ tier: 'free' })
   await addVirtualAuthenticator(page)
+  await setApiReachable(page, false)
   await openPasskeys(page, texts)
+  await page.getByRole('button', { name: texts.common.retry }).waitFor()
+  await capture(page, 'error')
+
+  await setApiReachable(page, true)
+  await pressButton(page, texts.common.retry)
   await page.getByRole('heading', { name: passkeys.emptyTitle }).waitFor()
   await capture(page, 'empty')
 
@@ -24,4 +30,10 @@ defineTour('passkeys', async ({ openPhone, capture, texts }) => {
 
   await Promise.all([page.waitForResponse('**/auth/passkey'), pressButton(page, passkeys.signIn)])
   await capture(page, 'refused')
+
+  const { page: unsupportedPage } = await openPhone({ tier: 'free' })
+  await unsupportedPage.evaluate(() => Reflect.deleteProperty(window, 'PublicKeyCredential'))
+  await openPasskeys(unsupportedPage, texts)
+  await unsupportedPage.getByText(passkeys.unsupported).waitFor()
+  await capture(unsupportedPage, 'unsupported')
 })

@@ -19,12 +19,16 @@ defineTour('settings', async ({ openPhone, capture, texts, locale }) => {
 
   await pressButton(page, texts.settings.deletion.action)
   await capture(page, 'deletion')
+  await page.getByText(texts.settings.deletion.kept.transfers.text).scrollIntoViewIfNeeded()
+  await capture(page, 'deletion-end')
   await pressButton(page, texts.settings.deletion.action)
   await capture(page, 'deletion-confirmation')
-  await pressButton(page, texts.common.cancel)
+  await setApiReachable(page, false)
+  await pressButton(page, texts.settings.deletion.confirm)
+  await page.getByText(texts.common.errors.network).waitFor()
+  await capture(page, 'deletion-offline')
   await pressButton(page, texts.common.back)
 
-  await setApiReachable(page, false)
   for (const language of locale === 'de' ? ['English', 'Deutsch'] : ['Deutsch', 'English']) {
     await page.getByRole('radio', { name: language }).click()
   }

@@ -1,41 +1,19 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native'
 
-import { pressButton, selectChoice } from '@/__tests__/support/actions'
+import { findHeading, pressButton, selectChoice } from '@/__tests__/support/actions'
 import { createCheck, createItem } from '@/__tests__/support/checks'
-import { createErrorReply, createPage, mockApi } from '@/__tests__/support/mockApi'
-import { openScreen, renderApp } from '@/__tests__/support/renderApp'
-import { signIn } from '@/__tests__/support/session'
+import { createErrorReply } from '@/__tests__/support/mockApi'
+import { openCheckScreen } from '@/__tests__/support/openCheck'
 import { getDevice } from '@/device/registry'
-import { refreshChecks } from '@/stores/checks'
 import { useQueuedWrites } from '@/stores/writeQueue'
 
 const FIRST_QUESTION = 'Is the original registration certificate part I here?'
 const SECOND_QUESTION = 'Is the original registration certificate part II here?'
 const FIRST_ITEM_ROUTE = 'PATCH /checks/check-1/items/registrationPart1'
 
-const findHeading = (name) => screen.findByRole('heading', { name })
-
-/** Every write stays queued unless `routes` answers it. */
-const openCheckScreen = async (
-  screenName,
-  { checks = [createCheck()], routes = {}, isPremium = true } = {},
-) => {
-  const requests = mockApi({ 'GET /checks': createPage(checks), ...routes })
-  await signIn({ isPremium })
-  await refreshChecks()
-  await renderApp()
-  await openScreen(screenName, screenName === 'Tabs' ? { screen: 'Tools' } : { checkId: 'check-1' })
-  return requests
-}
-
-const createFinishedChecks = (checkCount) =>
-  Array.from({ length: checkCount }, (_, index) =>
-    createCheck({ id: `check-${index + 1}`, title: `Car ${index + 1}`, status: 'finished' }),
-  )
-
 describe('setup', () => {
   const openSetup = async () => {
-    await openCheckScreen('Tabs', { checks: [] })
+    await openCheckScreen('Tabs', { checks: [], params: { screen: 'Tools' } })
     await pressButton(/New used-car check/)
     await pressButton('Got it')
   }
@@ -57,6 +35,44 @@ describe('setup', () => {
     await pressButton('Continue')
 
     expect(await screen.findByText('Is there a battery certificate?')).toBeOnTheScreen()
+  })
+
+  test('asks before discarding what was typed', async () => {
+    await openSetup()
+    await userEvent.paste(await screen.findByLabelText('Make'), 'Renault')
+
+    await pressButton('Back')
+
+    expect(await findHeading('Discard changes?')).toBeOnTheScreen()
+  })
+
+  test('an edit renames the check', async () => {
+    await openCheckScreen('CheckOverview')
+    await pressButton(/Car details/)
+    await userEvent.paste(await screen.findByLabelText('Model'), 'Superb')
+
+    await pressButton('Save')
+
+    expect(await findHeading('Škoda Superb, 2019')).toBeOnTheScreen()
+  })
+})
+
+describe('preparation', () => {
+  const openPreparation = () =>
+    openCheckScreen('CheckPreparation', { params: { isNewCheck: true } })
+
+  test('asks for a cold engine in a diesel car', async () => {
+    await openPreparation()
+
+    expect(await screen.findByText('Can the engine stay cold?')).toBeOnTheScreen()
+  })
+
+  test('leads to the first item', async () => {
+    await openPreparation()
+
+    await pressButton('Start check')
+
+    expect(await findHeading(FIRST_QUESTION)).toBeOnTheScreen()
   })
 })
 
@@ -108,6 +124,15 @@ describe('stepper', () => {
     await selectChoice('Defect')
 
     expect(await screen.findByText(/Remove one photo/)).toBeOnTheScreen()
+  })
+
+  test('a rating can be cleared', async () => {
+    await openCheckScreen('CheckStep')
+    await selectChoice('Defect')
+
+    await pressButton('Clear rating')
+
+    expect(screen.getByRole('radio', { name: 'Defect' })).not.toBeChecked()
   })
 
   test('a deleted check says so', async () => {
@@ -180,58 +205,5 @@ describe('overview', () => {
         'delete',
       ]),
     )
-  })
-})
-
-describe('result', () => {
-  test('leads with the critical defects', async () => {
-    const items = [createItem('vinMatch', 'defect', { note: 'One digit differs' })]
-
-    await openCheckScreen('CheckResult', { checks: [createCheck({ status: 'finished', items })] })
-
-    expect(await findHeading('1 critical defect')).toBeOnTheScreen()
-    expect(screen.getByText('One digit differs')).toBeOnTheScreen()
-  })
-
-  test('reopening detaches the report', async () => {
-    const checks = [createCheck({ status: 'finished', reportDocumentId: 'document-1' })]
-    const requests = await openCheckScreen('CheckResult', { checks })
-    await pressButton('Edit check')
-
-    await pressButton('Reopen')
-
-    expect(requests.find(({ route }) => route === 'PATCH /checks/check-1').body).toEqual({
-      status: 'inProgress',
-      reportDocumentId: null,
-    })
-  })
-})
-
-describe('comparison', () => {
-  test('needs two finished checks', async () => {
-    await openCheckScreen('CheckSelection', { checks: createFinishedChecks(1) })
-
-    expect(await findHeading('Nothing to compare yet')).toBeOnTheScreen()
-  })
-
-  test('takes at most five checks', async () => {
-    await openCheckScreen('CheckSelection', { checks: createFinishedChecks(6) })
-
-    for (const checkbox of await screen.findAllByRole('checkbox', { checked: false })) {
-      await userEvent.press(checkbox)
-    }
-
-    expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(5)
-  })
-
-  test("shows each car's counts per category", async () => {
-    const checks = createFinishedChecks(2)
-    checks[1].items = [createItem('brakeLines', 'defect'), createItem('exhaust', 'ok')]
-    await openCheckScreen('CheckSelection', { checks })
-
-    await pressButton('Compare')
-
-    expect(await screen.findByLabelText('Car 1 · 9 unchecked')).toBeOnTheScreen()
-    expect(screen.getByLabelText('Car 2 · 1 OK · 1 defect · 7 unchecked')).toBeOnTheScreen()
   })
 })

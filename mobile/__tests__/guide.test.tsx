@@ -36,19 +36,31 @@ const getArticleButtons = () => screen.getAllByRole('button', { name: /In short/
 test('a guest sees the articles under their topics', async () => {
   await openGuide()
 
+  expect(await screen.findByRole('heading', { name: 'Registration' })).toBeOnTheScreen()
+})
+
+test('a topic without articles is omitted', async () => {
+  await openGuide()
+
   await screen.findByText('Inspection')
 
-  expect(screen.getByRole('heading', { name: 'Registration' })).toBeOnTheScreen()
   expect(screen.queryByRole('heading', { name: 'Selling' })).not.toBeOnTheScreen()
 })
 
-test('the reader shows the Markdown and the review date', async () => {
+test('the reader shows the Markdown', async () => {
   await openGuide()
 
   await userEvent.press(await screen.findByText('Change of keeper'))
 
   expect(await screen.findByRole('heading', { name: 'Steps' })).toBeOnTheScreen()
-  expect(screen.getByText(/As of 10 Jan 2027/)).toBeOnTheScreen()
+})
+
+test('the reader shows the review date', async () => {
+  await openGuide()
+
+  await userEvent.press(await screen.findByText('Change of keeper'))
+
+  expect(await screen.findByText(/As of 10 Jan 2027/)).toBeOnTheScreen()
 })
 
 test('the reader leads to the other articles of the topic', async () => {

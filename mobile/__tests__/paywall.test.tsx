@@ -1,52 +1,26 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native'
 import { openURL } from 'expo-linking'
 
+import {
+  FREE_STATUS,
+  getStore,
+  PREMIUM_STATUS,
+  renderAppWithBilling,
+} from '@/__tests__/support/billing'
 import { STORE_PURCHASE } from '@/__tests__/support/fakes/billing'
-import { createErrorReply, mockApi, NETWORK_FAILURE } from '@/__tests__/support/mockApi'
-import { openScreen, renderApp } from '@/__tests__/support/renderApp'
-import { signIn } from '@/__tests__/support/session'
-import { getDevice } from '@/device/registry'
+import { createErrorReply, NETWORK_FAILURE } from '@/__tests__/support/mockApi'
 import { requirePremium } from '@/navigation/requirePremium'
 import { navigationRef } from '@/navigation/stack'
 import { useIsOnline } from '@/stores/connectivity'
-import { useSession } from '@/stores/session'
 
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openURL: jest.fn() }))
 jest.mock('@/config/env', () => ({
   env: { premiumProductId: 'premium_yearly', termsUrl: 'https://example.org/terms' },
 }))
 
-const FREE_STATUS = {
-  isPremium: false,
-  premiumExpiresAt: null,
-  store: null,
-  willRenew: false,
-  configuredStores: ['appStore'],
-}
-const PREMIUM_STATUS = {
-  ...FREE_STATUS,
-  isPremium: true,
-  premiumExpiresAt: '2028-01-10T12:00:00Z',
-  store: 'appStore',
-  willRenew: true,
-}
-
-const getStore = () => getDevice().billing.store
 const queryBuyButton = () => screen.queryByRole('button', { name: 'Subscribe to Premium' })
 const pressEnabledButton = async (name) =>
   userEvent.press(await screen.findByRole('button', { name, disabled: false }))
-
-/** An accepted receipt changes the status, as on the server. */
-const startApp = async (routeOverrides = {}) => {
-  const routes = {
-    'GET /billing/status': FREE_STATUS,
-    'POST /billing/receipts': () => (routes['GET /billing/status'] = PREMIUM_STATUS),
-    ...routeOverrides,
-  }
-  mockApi(routes)
-  await signIn()
-  await renderApp()
-}
 
 /** Returns a mock that receives the result of `requirePremium` and the route shown by then. */
 const startPremiumAction = async () => {
@@ -58,9 +32,11 @@ const startPremiumAction = async () => {
 }
 
 const openPaywall = async (routeOverrides) => {
-  await startApp(routeOverrides)
+  await renderAppWithBilling(routeOverrides)
   return startPremiumAction()
 }
+
+afterEach(() => act(async () => useIsOnline.setState(true, true)))
 
 describe('requirePremium', () => {
   test('resolves true without the paywall for a premium user', async () => {
@@ -229,36 +205,3 @@ describe('paywall', () => {
     expect(await screen.findByText(/ended on 27 Dec 2026/)).toBeOnTheScreen()
   })
 })
-
-test('a purchase left unfinished is submitted at launch', async () => {
-  getStore().listUnfinishedPurchases.mockResolvedValue([STORE_PURCHASE])
-
-  await startApp()
-
-  await waitFor(() => expect(useSession.getState().user.isPremium).toBe(true))
-})
-
-describe('subscription section', () => {
-  test.each([
-    [PREMIUM_STATUS, 'Renews on 10 Jan 2028'],
-    [{ ...PREMIUM_STATUS, willRenew: false }, 'Runs until 10 Jan 2028'],
-    [{ ...FREE_STATUS, premiumExpiresAt: '2026-12-27T12:00:00Z' }, 'Ended on 27 Dec 2026'],
-  ])('describes status %#', async (status, expectedText) => {
-    await startApp({ 'GET /billing/status': status })
-
-    await openScreen('Settings')
-
-    expect(await screen.findByText(expectedText)).toBeOnTheScreen()
-  })
-
-  test('links to the store that sold the subscription', async () => {
-    await startApp({ 'GET /billing/status': { ...PREMIUM_STATUS, store: 'playStore' } })
-    await openScreen('Settings')
-
-    await pressEnabledButton(/Manage subscription/)
-
-    expect(openURL).toHaveBeenCalledWith('https://play.google.com/store/account/subscriptions')
-  })
-})
-
-afterEach(() => act(async () => useIsOnline.setState(true, true)))

@@ -3,13 +3,13 @@ import '@shopify/flash-list/jestSetup'
 
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { act, cleanup, configure } from '@testing-library/react-native'
-import Toast from 'react-native-toast-message'
 
 import { createFakeDevice } from '@/__tests__/support/fakeDevice'
 import { socketServer } from '@/__tests__/support/fakeSocket'
 import { setDevice } from '@/device/registry'
 import { useDialog } from '@/stores/dialog'
 import { endSession } from '@/stores/session'
+import { hideToast } from '@/utils/toast'
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -38,7 +38,7 @@ beforeEach(() => {
 
 afterEach(async () => {
   // A visible toast has a timer that would outlive the test.
-  await act(() => Toast.hide())
+  await act(hideToast)
   await cleanup()
   await endSession('signOut')
   await AsyncStorage.clear()
