@@ -39,7 +39,7 @@ const PdfPreview = ({ file, loadingLabel }: PdfPreviewProps) => {
         onPageChange={(pageNumber, pageCount) => setPosition({ uri, pageNumber, pageCount })}
         onError={() => setUnreadableUri(uri)}
       />
-      {position.uri === uri && (
+      {position.uri === uri && position.pageCount > 1 && (
         <View style={styles.pageIndicator}>
           <AppText variant="pill" style={styles.pageText}>
             {t('files.page', { pageNumber: position.pageNumber, pageCount: position.pageCount })}

@@ -65,8 +65,16 @@ const ToastHost = () => {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  host: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
+  host: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
   toast: {
+    pointerEvents: 'none',
     maxWidth: '92%',
     flexDirection: 'row',
     alignItems: 'center',
@@ -75,7 +83,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: 12,
     borderRadius: layout.radius,
     backgroundColor: colors.toast,
-    boxShadow: `0 4px 16px ${colors.shadow}`,
+    boxShadow: `0 2px 8px ${colors.shadow}`,
   },
   message: { flexShrink: 1, color: colors.onToast },
 }))
