@@ -5,8 +5,16 @@ from aiosmtplib import SMTPException
 from handschlag.integrations.mail import Mail, send_smtp_mail
 from handschlag.tasks.celery_app import celery_app, settings
 
+# Replaces the arguments, which hold the sign-in code, in the worker's log records and events.
+REDACTED_ARGUMENTS = "(redacted)"
 
-@celery_app.task(autoretry_for=(SMTPException,), retry_backoff=True, max_retries=6)
+
+@celery_app.task(
+    autoretry_for=(SMTPException,),
+    retry_backoff=True,
+    max_retries=6,
+    retry_kwargs={"argsrepr": REDACTED_ARGUMENTS},
+)
 def deliver_mail(recipient: str, subject: str, body: str) -> None:
     asyncio.run(send_smtp_mail(settings, Mail(recipient, subject, body)))
 
@@ -18,6 +26,5 @@ class QueuedMailer:
         await asyncio.to_thread(  # type: ignore[call-arg]  # celery-types lacks argsrepr
             deliver_mail.apply_async,
             (mail.recipient, mail.subject, mail.body),
-            # Keeps the sign-in code out of the worker's log.
-            argsrepr="(redacted)",
+            argsrepr=REDACTED_ARGUMENTS,
         )

@@ -1,7 +1,6 @@
 """The production entry points with a PostgreSQL cluster, Redis and an SMTP server of their own."""
 
 import asyncio
-import email.policy
 import json
 import os
 import re
@@ -10,15 +9,14 @@ import shutil
 import signal
 import subprocess
 import sys
-from collections import defaultdict
 from contextlib import asynccontextmanager
 from pathlib import Path
 
 import asyncpg
-from aiosmtpd.smtp import SMTP
 from redis.asyncio import Redis
 
 from tests.production.processes import ServerProcess, find_free_ports, find_postgres_directory
+from tests.support.inbox import Inbox
 from tests.support.polling import TIMEOUT_SECONDS, wait_until
 
 BACKEND_DIRECTORY = Path(__file__).parents[2]
@@ -33,22 +31,6 @@ def build_api_command(port):
     dockerfile = (BACKEND_DIRECTORY / "Dockerfile").read_text()
     image_command = json.loads(re.search(r"^CMD (.+)$", dockerfile, re.MULTILINE)[1])
     return [sys.executable, "-m", *image_command, "--host", HOST, "--port", str(port)]
-
-
-class Inbox:
-    """An aiosmtpd handler that queues the mails of each recipient."""
-
-    def __init__(self):
-        self.queues = defaultdict(asyncio.Queue)
-
-    async def handle_DATA(self, _server, _session, envelope):  # noqa: N802
-        mail = email.message_from_bytes(envelope.content, policy=email.policy.default)
-        self.queues[envelope.rcpt_tos[0]].put_nowait(mail)
-        return "250 OK"
-
-    async def wait_for_code(self, recipient):
-        mail = await asyncio.wait_for(self.queues[recipient].get(), TIMEOUT_SECONDS)
-        return re.search(r"\d{6}", mail.get_content())[0]
 
 
 class Deployment:
@@ -127,17 +109,13 @@ class Deployment:
 
     @asynccontextmanager
     async def run(self):
-        loop = asyncio.get_running_loop()
-        smtp_server = await loop.create_server(
-            lambda: SMTP(self.inbox, hostname="localhost"), HOST, self.smtp_port
-        )
-        try:
-            await self.create_database()
-            yield self
-        finally:
-            for process in self.processes:
-                await process.stop()
-            smtp_server.close()
+        async with self.inbox.serve_smtp(self.smtp_port):
+            try:
+                await self.create_database()
+                yield self
+            finally:
+                for process in self.processes:
+                    await process.stop()
 
     @asynccontextmanager
     async def connect_database(self):

@@ -1,4 +1,4 @@
-"""PostgreSQL or Redis crashes and returns while the API processes keep running."""
+"""PostgreSQL, Redis or the SMTP server fails and returns while the API processes keep running."""
 
 from handschlag.services.contracts.presence import RENEWAL_INTERVAL
 from tests.contracts.support import EVENT_TIMEOUT_SECONDS
@@ -79,3 +79,11 @@ async def test_edits_reach_the_other_process_after_a_redis_crash(
     await seller_peer.update("payment.price", "12.000")
 
     assert (await buyer_peer.wait_for_event("field:updated"))["value"] == "12.000"
+
+
+async def test_code_arrives_after_a_temporary_smtp_refusal(deployment, account):
+    deployment.inbox.pending_refusal_count = 1
+
+    code = await request_code(deployment, account.email)
+
+    assert (await verify_code(deployment, account.email, code)).status_code == 200
