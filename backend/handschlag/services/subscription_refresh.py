@@ -10,9 +10,15 @@ from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 from handschlag.clock import get_current_time
 from handschlag.database import open_transaction
 from handschlag.errors import InvalidInputError, UnavailableError
+from handschlag.failures import log_failure
 from handschlag.integrations.stores.base import ReceiptVerifier
 from handschlag.models.subscription import Subscription
-from handschlag.services.subscriptions import apply_store_state, end_subscription, lock_subscription
+from handschlag.services.subscriptions import (
+    apply_store_state,
+    end_subscription,
+    lock_subscription,
+    release_connection,
+)
 
 logger = logging.getLogger(__name__)
 
@@ -44,16 +50,22 @@ def select_due_subscriptions(verifier: ReceiptVerifier) -> Select[Subscription]:
 async def refresh_subscription(
     verifier: ReceiptVerifier, session: AsyncSession, candidate: Subscription
 ) -> None:
-    """Store the state that the store reports. A store outage changes nothing."""
-    store = verifier.get_store(candidate.store)
-    subscription = await lock_subscription(session, candidate.store, candidate.reference)
-    if subscription is None or subscription.is_replaced:
-        return
+    """Commit `session`, then apply the state that the store reports. An outage changes nothing."""
+    store, previous_refresh_time = verifier.get_store(candidate.store), candidate.refreshed_at
+    await release_connection(session)
     try:
-        state = await store.fetch_subscription(subscription.reference, is_test=subscription.is_test)
+        state = await store.fetch_subscription(candidate.reference, is_test=candidate.is_test)
     except UnavailableError:
-        logger.warning("Store unavailable; subscription %s was not refreshed", subscription.id)
+        logger.warning("Store unavailable; subscription %s was not refreshed", candidate.id)
+        return
     except InvalidInputError:
+        state = None
+
+    subscription = await lock_subscription(session, candidate.store, candidate.reference)
+    # A receipt or another refresh has stored a state in the meantime, which may be the newer one.
+    if subscription is None or subscription.refreshed_at != previous_refresh_time:
+        return
+    if state is None:
         await end_subscription(session, subscription)
     else:
         await apply_store_state(verifier, session, subscription, state)
@@ -79,6 +91,6 @@ async def refresh_due_subscriptions(verifier: ReceiptVerifier, engine: AsyncEngi
         try:
             async with open_transaction(engine) as session:
                 await refresh_subscription(verifier, session, subscription)
-        except Exception:
+        except Exception as error:
             # One malformed response must not block the subscriptions after it on every run.
-            logger.exception("Refreshing subscription %s failed", subscription.id)
+            log_failure(f"Refreshing subscription {subscription.id}", error)

@@ -16,6 +16,11 @@ from handschlag.models.user import User
 from handschlag.schemas.billing import BillingStatus, ReceiptRequest
 
 
+async def release_connection(session: AsyncSession) -> None:
+    """Commit before a store request. It can take 30 s, and a few would exhaust the pool."""
+    await session.commit()
+
+
 async def lock_subscription(
     session: AsyncSession, store_name: StoreName, reference: str
 ) -> Subscription | None:
@@ -84,6 +89,7 @@ async def redeem_receipt(
     verifier: ReceiptVerifier, session: AsyncSession, user: User, request: ReceiptRequest
 ) -> None:
     """Verify the receipt and bind its subscription to `user`. A repeat only refreshes it."""
+    await release_connection(session)
     state = await verifier.get_store(request.store).verify_receipt(request.receipt)
     subscription = await lock_subscription(session, request.store, state.reference)
     if state.expires_at <= get_current_time() or (subscription and subscription.is_replaced):

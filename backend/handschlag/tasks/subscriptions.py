@@ -17,6 +17,7 @@ async def run_refresh() -> None:
         await engine.dispose()
 
 
-@celery_app.task
+# Runs that wait for a slow store must not overlap and take the worker processes that send mail.
+@celery_app.task(time_limit=4 * 60)
 def refresh_subscriptions() -> None:
     asyncio.run(run_refresh())

@@ -133,3 +133,17 @@ async def test_malformed_response_does_not_block_other_subscriptions(
     await run_refresh()
 
     assert not await has_premium(account)
+
+
+async def test_malformed_response_is_not_logged(
+    account, play_store, advance_time, run_refresh, caplog
+):
+    await subscribe(account, play_store)
+    await advance_time(ONE_DAY)
+    play_store.latest_purchase.clear()
+    play_store.latest_purchase["linkedPurchaseToken"] = "earlier-token"
+
+    await run_refresh()
+
+    assert "ValidationError" in caplog.text
+    assert "earlier-token" not in caplog.text
