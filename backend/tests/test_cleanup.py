@@ -9,13 +9,13 @@ from sqlalchemy import func, select, update
 
 from handschlag.clock import get_current_time
 from handschlag.models.attachment import Attachment
-from handschlag.models.auth import AuthSession, SignInCode
+from handschlag.models.auth import AuthSession, SignInCode, SocketConnection
 from handschlag.models.contract import Contract
 from handschlag.models.passkey import PasskeyChallenge
 from handschlag.models.transfer import HistoryTransfer
 from handschlag.services.cleanup import delete_expired_records
 from tests.contracts.support import create_host
-from tests.support.rows import execute_statement, fetch_scalar
+from tests.support.rows import count_rows, execute_statement, fetch_scalar, insert_row
 from tests.support.sample_files import list_stored_files, upload_attachment
 from tests.support.sample_records import create_vehicle
 from tests.support.service_histories import create_entry_with_files, create_transfer_code
@@ -119,3 +119,19 @@ async def test_schedule_removes_the_files_of_a_deleted_user(app, settings):
     await run_beat_schedule(settings)
 
     assert not user_directory.exists()
+
+
+@pytest.mark.parametrize(("age_hours", "expected_count"), [(23, 1), (25, 0)])
+async def test_socket_row_of_a_killed_process_is_kept_for_a_day(
+    context, account, age_hours, expected_count
+):
+    connection = SocketConnection(
+        socket_id="abandoned",
+        auth_session_id=await fetch_scalar(context, select(AuthSession.id)),
+        created_at=get_current_time() - timedelta(hours=age_hours),
+    )
+    await insert_row(context, connection)
+
+    await delete_expired_records(context)
+
+    assert await count_rows(context, SocketConnection) == expected_count

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, func
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from handschlag.models.base import Base, Record
@@ -39,3 +39,4 @@ class SocketConnection(Base):
     auth_session_id: Mapped[UUID] = mapped_column(
         ForeignKey(AuthSession.id, ondelete="CASCADE"), index=True
     )
+    created_at: Mapped[datetime] = mapped_column(server_default=func.now())

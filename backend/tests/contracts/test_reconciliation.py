@@ -3,7 +3,7 @@
 import pytest
 from sqlalchemy import delete
 
-from handschlag.models.auth import AuthSession
+from handschlag.models.auth import AuthSession, SocketConnection
 from handschlag.models.contract import ContractPresence
 from handschlag.realtime import connections
 from handschlag.realtime.reconciliation import disconnect_stale_sockets
@@ -11,7 +11,7 @@ from handschlag.services.contracts.rooms import list_local_socket_ids
 from tests.support.rows import execute_statement
 
 
-@pytest.mark.parametrize("model", [AuthSession, ContractPresence])
+@pytest.mark.parametrize("model", [AuthSession, SocketConnection, ContractPresence])
 async def test_socket_that_missed_its_revocation_is_disconnected(
     context, seller, connect_peer, model
 ):
