@@ -71,19 +71,21 @@ def read_challenge(response: AuthenticatorResponse) -> bytes:
         return parse_client_data_json(base64url_to_bytes(response.client_data_json)).challenge
 
 
-async def list_credential_ids_below_limit(session: AsyncSession, user: User) -> list[bytes]:
-    """Return the credential IDs of `user`, or refuse if no further passkey is allowed."""
+async def list_credential_ids(session: AsyncSession, user: User) -> list[bytes]:
     statement = select(Passkey.credential_id).where(Passkey.user_id == user.id)
-    credential_ids = list(await session.scalars(statement))
-    if len(credential_ids) >= MAX_PASSKEY_COUNT:
+    return list(await session.scalars(statement))
+
+
+def require_count_below_limit(passkey_count: int) -> None:
+    if passkey_count >= MAX_PASSKEY_COUNT:
         raise InvalidInputError(TOO_MANY_PASSKEYS.format(passkey_count=MAX_PASSKEY_COUNT))
-    return credential_ids
 
 
 async def create_registration_options(
     settings: Settings, session: AsyncSession, user: User
 ) -> PasskeyCreationOptions:
-    credential_ids = await list_credential_ids_below_limit(session, user)
+    credential_ids = await list_credential_ids(session, user)
+    require_count_below_limit(len(credential_ids))
     options = webauthn.generate_registration_options(
         rp_id=get_relying_party_id(settings),
         rp_name=RELYING_PARTY_NAME,
@@ -107,7 +109,7 @@ async def register_passkey(
 ) -> Passkey:
     challenge = read_challenge(request.credential.response)
     await consume_challenge(session, challenge, user.id)
-    await list_credential_ids_below_limit(session, user)
+    require_count_below_limit(len(await list_credential_ids(session, user)))
     with refuse_invalid_credential():
         registration = webauthn.verify_registration_response(
             credential=request.credential.model_dump(by_alias=True),
