@@ -2,9 +2,9 @@ import asyncio
 
 import pytest
 
-from tests.sample_files import list_stored_files, upload_attachment
-from tests.sample_records import create_vehicle, list_items
-from tests.service_histories import create_entry_with_files
+from tests.support.sample_files import list_stored_files, upload_attachment
+from tests.support.sample_records import create_vehicle, list_items
+from tests.support.service_histories import create_entry_with_files
 
 
 @pytest.fixture

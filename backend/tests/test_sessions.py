@@ -20,6 +20,16 @@ async def test_sign_out_disconnects_the_open_socket(account, connect_socket):
     assert await asyncio.wait_for(disconnected.wait(), timeout=10)
 
 
-async def test_socket_with_an_invalid_token_is_refused(connect_socket):
+@pytest.mark.parametrize(
+    "handshake",
+    [None, "token", [], {}, {"token": 1}, {"token": "invalid"}],
+    ids=ascii,
+)
+async def test_socket_without_a_valid_token_is_asked_to_sign_in(server_url, handshake):
+    client, refusals = socketio.AsyncClient(reconnection=False), []
+    client.on("connect_error", refusals.append)
+
     with pytest.raises(socketio.exceptions.ConnectionError):
-        await connect_socket("invalid")
+        await client.connect(server_url, auth=handshake, transports=["websocket"], wait_timeout=10)
+
+    assert refusals == [{"message": "signInRequired"}]

@@ -104,3 +104,12 @@ async def test_code_requests_are_rate_limited(guest_client, request_code):
     response = await guest_client.post("/auth/code", json={"email": EMAIL})
 
     assert response.status_code == 429
+
+
+async def test_code_requests_of_one_address_are_rate_limited(guest_client):
+    responses = [
+        await guest_client.post("/auth/code", json={"email": f"user{index}@example.org"})
+        for index in range(101)
+    ]
+
+    assert [response.status_code for response in responses] == [204] * 100 + [429]

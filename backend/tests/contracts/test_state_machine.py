@@ -38,6 +38,18 @@ REQUEST_BY_ACTION = {
 }
 # Actions that end a contract wait for this many steps, so that the others get their turn.
 MIN_STEPS_BEFORE_END = 10
+# The kind and stage of the signing record's entries.
+EXPECTED_EVENTS = [
+    ("joined", None),
+    ("guestRemoved", None),
+    ("signaturesCleared", "purchase"),
+    ("completed", "purchase"),
+    ("amendmentStarted", "purchase"),
+    ("amendmentDiscarded", "purchase"),
+    ("completed", "handover"),
+    ("cancelled", None),
+    ("accountDeleted", None),
+]
 
 
 def get_nonempty_values(contract, keys):
@@ -175,7 +187,7 @@ class ContractMachine(RuleBasedStateMachine):
     def teardown(self):
         if self.step_count:
             entries = self.run(self.get_party().read("/record"))["entries"]
-            self.event_counts.update(entry["kind"] for entry in entries)
+            self.event_counts.update((entry["kind"], entry["stage"]) for entry in entries)
 
 
 async def test_invariants_hold_for_any_sequence_of_actions(context, create_account):
@@ -190,4 +202,4 @@ async def test_invariants_hold_for_any_sequence_of_actions(context, create_accou
     )
 
     # Without these, the invariants would hold trivially.
-    assert {"completed", "signaturesCleared", "amendmentStarted"} <= set(event_counts)
+    assert set(EXPECTED_EVENTS) - set(event_counts) == set()
