@@ -1,5 +1,4 @@
 # Production on one machine, behind a TLS proxy on the host. See docs/deployment.md.
-# Start with: docker compose --env-file backend/.env up --build --detach
 name: handschlag
 
 x-backend: &backend
@@ -52,7 +51,7 @@ services:
   beat:
     <<: *backend
     logging: *logging
-    command: celery --app handschlag.tasks.celery_app beat --schedule /home/handschlag/schedule
+    command: celery --app handschlag.tasks.celery_app beat --schedule /home/handschlag/schedule --loglevel INFO
 
   migration:
     <<: *backend
