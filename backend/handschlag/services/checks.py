@@ -21,23 +21,18 @@ from handschlag.schemas.check import (
 )
 from handschlag.services.access import require_premium
 from handschlag.services.attachments import claim_attachments
-from handschlag.services.json_rows import (
-    fetch_json_page,
-    render_array,
-    render_object,
-    select_fields,
-)
+from handschlag.services.json_rows import fetch_json_page, list_columns, render_array
 from handschlag.services.pagination import PageRequest
 from handschlag.services.records import get_owned_record, insert_record_once, update_record
 from handschlag.services.storage import schedule_file_cleanup
 
-ITEMS = (
-    select_fields(CheckItemResponse, CheckItem)
+ITEM_ARRAY = render_array(
+    select(*list_columns(CheckItemResponse, CheckItem))
     .where(CheckItem.check_id == UsedCarCheck.id)
-    .order_by(CheckItem.key)
+    .order_by(CheckItem.key),
+    UsedCarCheck,
 )
-CHECK_FIELDS = select_fields(CheckResponse, UsedCarCheck, items=render_array(ITEMS, UsedCarCheck))
-CHECK_JSON = render_object(CHECK_FIELDS, UsedCarCheck)
+CHECK_COLUMNS = list_columns(CheckResponse, UsedCarCheck, items=ITEM_ARRAY)
 
 
 def select_checks(user: User) -> Select[UsedCarCheck]:
@@ -48,9 +43,9 @@ def select_checks_with_items(user: User) -> Select[UsedCarCheck]:
     return select_checks(user).options(selectinload(UsedCarCheck.items))
 
 
-async def fetch_check_page(session: AsyncSession, user: User, page: PageRequest) -> str:
+async def fetch_check_page(session: AsyncSession, user: User, page: PageRequest) -> bytes:
     """Return the JSON of a `Page[CheckResponse]`."""
-    return await fetch_json_page(session, select_checks(user), UsedCarCheck, CHECK_JSON, page)
+    return await fetch_json_page(session, select_checks(user), UsedCarCheck, CHECK_COLUMNS, page)
 
 
 async def get_check(session: AsyncSession, user: User, check_id: UUID) -> UsedCarCheck:

@@ -3,10 +3,10 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
-from typing import Any, TypeVar
+from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import Row, Select, tuple_
+from sqlalchemy import Select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from handschlag.models.base import Record
@@ -17,7 +17,6 @@ EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
 MICROSECOND = timedelta(microseconds=1)
 
 RecordT = TypeVar("RecordT", bound=Record)
-RowT = TypeVar("RowT", bound=Record | Row[*tuple[Any, ...]])
 SelectT = TypeVar("SelectT", bound=Select[*tuple[object, ...]])
 
 
@@ -43,16 +42,12 @@ def apply_page(statement: SelectT, model: type[Record], page: PageRequest) -> Se
     return statement.order_by(model.created_at, model.id).limit(page.limit + 1)
 
 
-def split_page(rows: Sequence[RowT], page: PageRequest) -> tuple[Sequence[RowT], str | None]:
-    """Return the page's own rows among those that `apply_page` selected, and the next cursor."""
-    if len(rows) <= page.limit:
-        return rows, None
-    last_row = rows[page.limit - 1]
-    return rows[: page.limit], encode_cursor(last_row.created_at, last_row.id)
-
-
 async def fetch_page(
     session: AsyncSession, statement: Select[RecordT], model: type[RecordT], page: PageRequest
 ) -> tuple[Sequence[RecordT], str | None]:
     """Return the records of one page and the cursor of the next."""
-    return split_page((await session.scalars(apply_page(statement, model, page))).all(), page)
+    records = (await session.scalars(apply_page(statement, model, page))).all()
+    if len(records) <= page.limit:
+        return records, None
+    last_record = records[page.limit - 1]
+    return records[: page.limit], encode_cursor(last_record.created_at, last_record.id)
