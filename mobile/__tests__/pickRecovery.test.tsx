@@ -1,4 +1,4 @@
-import { cleanup, screen, userEvent, waitFor } from '@testing-library/react-native'
+import { act, cleanup, screen, userEvent, waitFor } from '@testing-library/react-native'
 
 import { pressButton } from '@/__tests__/support/actions'
 import { createCheck } from '@/__tests__/support/checks'
@@ -100,6 +100,22 @@ test('a restored correction is saved in its entry', async () => {
   await waitFor(() =>
     expect(serviceEntries.getRecords()).toMatchObject([
       { id: ENTRY.id, description: 'Brakes', attachments: [{ kind: 'photo' }] },
+    ]),
+  )
+})
+
+test("a restored correction keeps another phone's change", async () => {
+  await openScreen('ServiceEntryForm', { vehicleId: GOLF.id, entryId: ENTRY.id })
+  await userEvent.paste(screen.getByLabelText('Work done'), 'Brakes')
+  mockApi({ 'GET /service-entries': createPage([{ ...ENTRY, workshop: 'Huber' }]) })
+  await act(serviceEntries.refresh)
+  await restartBehindCamera({ photoCount: 0 })
+
+  await pressButton('Save')
+
+  await waitFor(() =>
+    expect(serviceEntries.getRecords()).toMatchObject([
+      { description: 'Brakes', workshop: 'Huber' },
     ]),
   )
 })

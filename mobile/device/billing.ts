@@ -8,7 +8,7 @@ import { fetchBillingStatus, redeemReceipt } from '@/services/billingService'
 import type { BillingStatus, StoreName } from '@/services/billingService'
 
 /** `unconfirmed`: the store charged, but the backend was not reached. `getStatus` retries. */
-export type PurchaseResult =
+type PurchaseResult =
   | { outcome: 'purchased'; status: BillingStatus }
   | { outcome: 'pending' | 'cancelled' | 'unconfirmed' }
 

@@ -10,9 +10,9 @@ import type { RecoveredPick } from '@/stores/pendingPick'
 
 const reopenOrigin = async ({ origin, attachments }: RecoveredPick): Promise<void> => {
   if (origin.screen === 'ServiceEntryForm') {
-    const { vehicleId, entryId } = origin
+    const { vehicleId, entryId, original } = origin
     const draft = { ...origin.draft, attachments: [...origin.draft.attachments, ...attachments] }
-    navigationRef.navigate('ServiceEntryForm', { vehicleId, entryId, draft })
+    navigationRef.navigate('ServiceEntryForm', { vehicleId, entryId, original, draft })
     return
   }
   const check = getCheck(origin.checkId)

@@ -8,12 +8,18 @@ import RedeemTransferScreen from '@/screens/transfer/RedeemTransferScreen'
 import RequestHistoryScreen from '@/screens/transfer/RequestHistoryScreen'
 import SendHistoryScreen from '@/screens/transfer/SendHistoryScreen'
 import SentTransferScreen from '@/screens/transfer/SentTransferScreen'
+import type { ServiceEntry } from '@/services/serviceEntryService'
 
 export type ServiceBookParamList = {
   ServiceBook: { vehicleId: string }
   ServiceEntry: { entryId: string }
-  /** `draft` holds the values of a form that was open when the app was killed. */
-  ServiceEntryForm: { vehicleId: string; entryId?: string; draft?: ServiceEntryFormInput }
+  /** `original` and `draft` restore a form that was open when the app was killed. */
+  ServiceEntryForm: {
+    vehicleId: string
+    entryId?: string
+    original?: ServiceEntry
+    draft?: ServiceEntryFormInput
+  }
   ExportHistory: { vehicleId: string }
   /** `transferCode` is a buyer's code; `contractId` addresses that contract's buyer instead. */
   SendHistory: { vehicleId?: string; transferCode?: string; contractId?: string }

@@ -4,13 +4,21 @@ import type { ChecklistKey } from '@/config/checklist'
 import { getDevice } from '@/device/registry'
 import type { ServiceEntryFormInput } from '@/models/serviceEntryForm'
 import type { Attachment } from '@/services/attachmentService'
+import type { ServiceEntry } from '@/services/serviceEntryService'
 import { addAttachments } from '@/stores/attachments'
 import { createUserStore } from '@/stores/userStore'
 
 /** The screen that opened a picker, with the state that it has not saved. */
 export type PickOrigin =
   | { screen: 'CheckStep'; checkId: string; itemKey: ChecklistKey }
-  | { screen: 'ServiceEntryForm'; vehicleId: string; entryId: string; draft: ServiceEntryFormInput }
+  | {
+      screen: 'ServiceEntryForm'
+      vehicleId: string
+      entryId: string
+      /** The entry as the form was opened with it, which tells what `draft` has changed. */
+      original?: ServiceEntry
+      draft: ServiceEntryFormInput
+    }
 
 interface PickRequest {
   origin: PickOrigin

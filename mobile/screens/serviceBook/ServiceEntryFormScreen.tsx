@@ -32,7 +32,7 @@ const ServiceEntryFormScreen = ({ navigation, route }: ScreenProps<'ServiceEntry
   const { t } = useTranslation()
   // Fixed for the life of the form, so that a second save creates no second entry.
   const [entryId] = useState(() => route.params.entryId ?? randomUUID())
-  const [original] = useState(() => serviceEntries.getRecord(entryId))
+  const [original] = useState(() => route.params.original ?? serviceEntries.getRecord(entryId))
   const entries = useServiceEntries(vehicleId)
   const form = useForm({
     resolver: zodResolver(serviceEntrySchema),
@@ -89,6 +89,7 @@ const ServiceEntryFormScreen = ({ navigation, route }: ScreenProps<'ServiceEntry
           screen: 'ServiceEntryForm',
           vehicleId,
           entryId,
+          original,
           draft: getValues(),
         })}
         mileageHint={
