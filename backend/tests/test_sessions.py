@@ -22,7 +22,7 @@ async def test_sign_out_disconnects_the_open_socket(account, connect_socket):
 
 @pytest.mark.parametrize(
     "handshake",
-    [None, "token", [], {}, {"token": 1}, {"token": "invalid"}],
+    [None, "token", [], {}, {"token": 1}, {"token": "invalid"}, {"token": "\ud83d"}],
     ids=ascii,
 )
 async def test_socket_without_a_valid_token_is_asked_to_sign_in(server_url, handshake):

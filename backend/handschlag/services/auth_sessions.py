@@ -48,7 +48,7 @@ async def authenticate_token(context: AppContext, session: AsyncSession, token: 
             [JWT_ALGORITHM],
             options={"require": ["exp", "sid"]},
         )
-    except jwt.InvalidTokenError as error:
+    except (jwt.InvalidTokenError, UnicodeEncodeError) as error:
         raise UnauthorizedError(SIGN_IN_REQUIRED) from error
     auth_session = await session.get(
         AuthSession, UUID(claims["sid"]), options=[joinedload(AuthSession.user)]

@@ -89,7 +89,9 @@ async def test_arbitrary_value_leaves_the_contract_readable(solo_host, connect_p
     await asyncio.to_thread(check_value)
 
 
-@pytest.mark.parametrize("timestamp", ["0001-01-01T00:00:00Z", "9999-12-31T23:59:59-12:00"])
+@pytest.mark.parametrize(
+    "timestamp", ["0001-01-01T00:00:00+14:00", "0001-01-01T00:00:00Z", "9999-12-31T23:59:59-12:00"]
+)
 async def test_extreme_timestamp_does_not_block_the_field(seller, connect_peer, timestamp):
     peer = await connect_peer(seller)
 

@@ -1,9 +1,10 @@
 """Socket.IO payloads. `openapi.py` adds SOCKET_SCHEMAS to the OpenAPI document."""
 
-from typing import Literal
+from datetime import UTC, datetime
+from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import AwareDatetime
+from pydantic import AwareDatetime, Field
 
 from handschlag.content.contracts.keys import (
     ContractEventKind,
@@ -14,6 +15,9 @@ from handschlag.content.contracts.keys import (
 )
 from handschlag.schemas.base import MultiLineText, Schema
 from handschlag.schemas.contracts.fields import ContractEvaluation, ContractField
+
+# The driver cannot convert an earlier instant to UTC.
+EditTime = Annotated[AwareDatetime, Field(gt=datetime.min.replace(tzinfo=UTC))]
 
 
 class ContractRoomRequest(Schema):
@@ -27,7 +31,7 @@ class FieldUpdateRequest(ContractRoomRequest):
 
     field_key: ContractFieldKey
     value: MultiLineText
-    updated_at: AwareDatetime
+    updated_at: EditTime
 
 
 class PresenceRequest(ContractRoomRequest):
