@@ -94,9 +94,14 @@ def build_current_events(contract: Contract, request: FieldUpdateRequest) -> Fie
 async def broadcast_field_events(
     context: AppContext, events: FieldEvents, sender_socket_id: str | None
 ) -> None:
+    contract_id = events["de"].contract_id
+    emit_update = partial(emit_event, context, "field:updated", skip_socket_id=sender_socket_id)
+    # Most edits carry no translated text, and one message through Redis costs less than two.
+    if events["de"] == events["en"]:
+        await emit_update(events["de"], get_room(contract_id))
+        return
     for locale, event in events.items():
-        room = get_room(event.contract_id, locale)
-        await emit_event(context, "field:updated", event, room, sender_socket_id)
+        await emit_update(event, get_room(contract_id, locale))
 
 
 async def write_field(change: Change, key: ContractFieldKey, stored_field: StoredField) -> None:

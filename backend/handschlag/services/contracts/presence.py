@@ -33,7 +33,9 @@ RENEWAL_INTERVAL = timedelta(seconds=15)
 PRESENCE_LIFETIME = 3 * RENEWAL_INTERVAL
 
 
-async def broadcast_presence(context: AppContext, contract_ids: Collection[UUID]) -> None:
+async def broadcast_presence(
+    context: AppContext, contract_ids: Collection[UUID], *, is_local: bool = False
+) -> None:
     """Emit the committed state. Of a party's several sockets, the last one focused counts."""
     if not contract_ids:
         return
@@ -54,7 +56,7 @@ async def broadcast_presence(context: AppContext, contract_ids: Collection[UUID]
         event = PresenceEvent(
             contract_id=contract_id, revision=revision, parties=list(party_by_role.values())
         )
-        await emit_event(context, "presence", event, get_room(contract_id))
+        await emit_event(context, "presence", event, get_room(contract_id), is_local=is_local)
 
 
 async def join_room(change: Change, socket_id: str, locale: Locale) -> None:
@@ -138,5 +140,7 @@ async def renew_presence(context: AppContext) -> None:
             .values(expires_at=now + PRESENCE_LIFETIME)
             .returning(ContractPresence.contract_id)
         )
-        run_after_commit(session, partial(broadcast_presence, context, set(renewed_contract_ids)))
+        run_after_commit(
+            session, partial(broadcast_presence, context, set(renewed_contract_ids), is_local=True)
+        )
         await session.execute(delete(ContractPresence).where(ContractPresence.expires_at <= now))

@@ -41,7 +41,12 @@ async def emit_event(
     event_name: str,
     payload: Schema,
     room: str,
+    *,
     skip_socket_id: str | None = None,
+    is_local: bool = False,
 ) -> None:
+    """With `is_local`, only the sockets of this process receive the event."""
     data = payload.model_dump(mode="json", by_alias=True)
-    await context.socket_server.emit(event_name, data, room=room, skip_sid=skip_socket_id)
+    await context.socket_server.emit(
+        event_name, data, room=room, skip_sid=skip_socket_id, ignore_queue=is_local
+    )
