@@ -12,7 +12,6 @@ from handschlag.routes.dependencies import (
     Context,
     CurrentUser,
     Pagination,
-    PremiumUser,
     RequestLocale,
     Session,
 )
@@ -74,10 +73,10 @@ async def create_contract(
     body: CreateContractRequest,
     context: Context,
     session: Session,
-    user: PremiumUser,
+    user: CurrentUser,
     locale: RequestLocale,
 ) -> ContractResponse:
-    contract = await lifecycle.create_contract(context, session, user.id, body)
+    contract = await lifecycle.create_contract(context, session, user, body)
     return await responses.build_contract_response(session, contract, user.id, locale)
 
 

@@ -5,11 +5,20 @@ import pytest
 
 from tests.contracts.support import get_values, post_contract
 from tests.support.clients import get_error
+from tests.support.tiers import set_tier
 
 
 @pytest.mark.parametrize("tier", ["free", "lapsed"])
 async def test_hosting_requires_premium(create_account, tier):
     assert get_error(await post_contract(await create_account(tier))) == (403, "premiumRequired")
+
+
+async def test_repeated_create_succeeds_after_a_lapse(context, seller):
+    await set_tier(context, seller.account, "lapsed")
+
+    response = await post_contract(seller.account, id=seller.contract_id)
+
+    assert response.json()["id"] == seller.contract_id
 
 
 async def test_new_contract_preselects_no_declaration(seller):

@@ -74,7 +74,7 @@ async def create_joined_contract(
     context: AppContext, session: AsyncSession, host: User, host_role: ContractRole, guest: User
 ) -> tuple[Change, Change]:
     request = CreateContractRequest(id=uuid4(), host_role=host_role, mode="live")
-    contract = await create_contract(context, session, host.id, request)
+    contract = await create_contract(context, session, host, request)
     host_change = Change(context, session, contract, host.id)
     invite = await create_invite(host_change)
     await join_contract(context, session, guest.id, invite.invite_code)

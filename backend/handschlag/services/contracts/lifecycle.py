@@ -12,7 +12,9 @@ from handschlag.context import AppContext
 from handschlag.errors import ForbiddenError, InvalidInputError
 from handschlag.lang.contracts import SUGGESTIONS_NOT_ALLOWED, WRONG_ROLE
 from handschlag.models.contract import Contract
+from handschlag.models.user import User
 from handschlag.schemas.contracts.contract import CreateContractRequest
+from handschlag.services.access import require_premium
 from handschlag.services.contracts.access import list_signed_versions, match_party
 from handschlag.services.contracts.changes import (
     Change,
@@ -54,28 +56,29 @@ def validate_initial_values(request: CreateContractRequest) -> None:
 
 
 async def create_contract(
-    context: AppContext, session: AsyncSession, user_id: UUID, request: CreateContractRequest
+    context: AppContext, session: AsyncSession, user: User, request: CreateContractRequest
 ) -> Contract:
-    """A repeated `request.id` returns the existing contract unchanged."""
+    """A repeated `request.id` returns the existing contract unchanged, also after a lapse."""
     validate_initial_values(request)
-    personal_values = await fetch_personal_values(session, user_id, request.host_role)
+    personal_values = await fetch_personal_values(session, user.id, request.host_role)
     values = DEFAULT_VALUES | personal_values | (request.initial_fields or {})
     inserted_id = await session.scalar(
         insert(Contract)
         .values(
             id=request.id,
-            host_id=user_id,
+            host_id=user.id,
             host_role=request.host_role,
             mode=request.mode,
-            fields=build_stored_fields(values, user_id),
+            fields=build_stored_fields(values, user.id),
             suggestions=request.suggestions or {},
             source_vehicle_id=request.source_vehicle_id,
         )
         .on_conflict_do_nothing(index_elements=[Contract.id])
         .returning(Contract.id)
     )
-    change = await begin_change(context, session, request.id, user_id)
+    change = await begin_change(context, session, request.id, user.id)
     if inserted_id is not None:
+        require_premium(user)
         publish_change(change, "created")
     return change.contract
 
