@@ -18,6 +18,14 @@ async def test_update_reaches_the_other_party(seller, buyer, connect_peer):
     assert "buyer.lastName" not in event["missingFieldKeys"]
 
 
+async def test_untranslated_update_reaches_a_party_of_another_language(seller, buyer, connect_peer):
+    seller_peer, buyer_peer = await connect_peer(seller, locale="de"), await connect_peer(buyer)
+
+    await seller_peer.update("vehicle.make", "Opel")
+
+    assert (await buyer_peer.wait_for_event("field:updated"))["value"] == "Opel"
+
+
 async def test_each_party_receives_its_own_language(seller, buyer, connect_peer):
     seller_peer, buyer_peer = await connect_peer(seller, locale="de"), await connect_peer(buyer)
 
