@@ -1,4 +1,5 @@
 import { openTab, pressButton, setApiReachable } from './support/actions'
+import { listItems } from './support/api'
 import { expect, test } from './support/fixtures'
 import { captureSharedFile, readPdf, waitForPdf } from './support/pdf'
 import { createPdfFile, uploadDocument } from './support/sampleFiles'
@@ -46,5 +47,5 @@ test('a deleted document leaves the list and the server', async ({ openPhone }) 
   await page.getByRole('alertdialog').getByRole('button', { name: 'Delete' }).click()
 
   await expect(page.getByText('No documents yet')).toBeVisible()
-  await expect.poll(async () => (await (await api.get('/documents')).json()).items).toEqual([])
+  await expect.poll(() => listItems(api, '/documents')).toEqual([])
 })

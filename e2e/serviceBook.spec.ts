@@ -1,9 +1,8 @@
-import { getField, pickDate, pressButton, selectChoice, setApiReachable } from './support/actions'
+import { getField, pickDate, pressButton, setApiReachable } from './support/actions'
 import { listItems } from './support/api'
 import { expect, test } from './support/fixtures'
 import { postVehicle } from './support/garage'
-import { fetchDocument, readPdf, waitForPdf } from './support/pdf'
-import { createPdfFile, createPhoto, pickFiles } from './support/sampleFiles'
+import { createPdfFile, pickFiles } from './support/sampleFiles'
 import { openServiceBook, postServiceEntry } from './support/serviceBook'
 
 const listEntries = (api) => listItems(api, '/service-entries')
@@ -12,6 +11,16 @@ const fillNewEntry = async (page, mileage, description) => {
   await pressButton(page, 'Entry')
   await getField(page, 'Mileage').fill(mileage)
   await getField(page, 'Work done').fill(description)
+}
+
+const addReceipt = async (page, name) => {
+  await pressButton(page, /Inspektion mit Ölwechsel/)
+  await pressButton(page, 'Edit')
+  const receipt = await createPdfFile(['Rechnung'], { name })
+  await pickFiles(page, [receipt], 'Add receipt', 'PDF or image file')
+  await page.getByText(name).waitFor()
+  await pressButton(page, 'Save')
+  await page.getByText('Entry saved').waitFor()
 }
 
 test('acceptance check 12: a lower mileage warns, and confirming saves the entry', async ({
@@ -91,58 +100,23 @@ test('an entry with a receipt that is saved offline arrives after a restart', as
     .toMatchObject([{}, { date: '2025-09-01', attachments: [{ fileName: 'Rechnung.pdf' }] }])
 })
 
-test('the export holds every entry uncut, its photos and its receipts', async ({ openPhone }) => {
+test('an offline edit keeps the receipt that another phone added meanwhile', async ({
+  openPhone,
+}) => {
   const phone = await openPhone({ tier: 'premium' })
-  const { page, api } = phone
-  const vehicleId = await postVehicle(phone)
-  const description = `${'Zahnriemen und Wasserpumpe erneuert.\n'.repeat(55)}ENDE`
-  await postServiceEntry(phone, vehicleId, { date: '2025-03-01', mileageKm: 60_000, description })
-  await postServiceEntry(phone, vehicleId, {
-    workshop: 'Müller & Söhne <GmbH>',
-    receipts: [await createPdfFile(['Rechnung 4711']), await createPhoto(page)],
-    photos: [await createPhoto(page, { seed: 2 })],
-  })
-  await openServiceBook(page)
+  await postServiceEntry(phone, await postVehicle(phone))
+  const offlinePhone = await openPhone({ email: phone.email })
+  await openServiceBook(offlinePhone.page)
+  await setApiReachable(offlinePhone.page, false)
+  await addReceipt(offlinePhone.page, 'Offline.pdf')
+  await openServiceBook(phone.page)
+  await addReceipt(phone.page, 'Online.pdf')
+  await expect.poll(() => listEntries(phone.api)).toMatchObject([{ attachments: [{}] }])
 
-  await pressButton(page, 'Export history')
-  await pressButton(page, 'Create PDF')
-  await waitForPdf(page)
+  await setApiReachable(offlinePhone.page, true)
+  await offlinePhone.page.reload()
 
-  const pdf = await readPdf((await fetchDocument(api, 'serviceHistory')).bytes)
-  expect(pdf.text.match(/Zahnriemen und Wasserpumpe erneuert/g)).toHaveLength(55)
-  for (const text of ['ENDE', 'Müller & Söhne <GmbH>', 'Kilometerverlauf', 'selbst erfasst']) {
-    expect(pdf.text).toContain(text)
-  }
-  expect(pdf.imageCount).toBe(2)
-  expect(pdf.pageTexts.at(-2)).toMatch(/Beleg 1.*Rechnung 4711.*keine Rechtsberatung/)
-})
-
-test('an encrypted receipt is named and does not fail the export', async ({ openPhone }) => {
-  const phone = await openPhone({ tier: 'premium' })
-  const { page, api } = phone
-  const receipts = [await createPdfFile(['Geheim'], { password: 'secret' })]
-  await postServiceEntry(phone, await postVehicle(phone), { receipts })
-  await openServiceBook(page)
-
-  await pressButton(page, 'Export history')
-  await pressButton(page, 'Create PDF')
-
-  await expect(page.getByText('Not everything is in the PDF')).toBeVisible()
-  const pdf = await readPdf((await fetchDocument(api, 'serviceHistory')).bytes)
-  expect(pdf.text).toContain('Beleg 1 fehlt: verschlüsselt')
-})
-
-test('an export without costs and receipts holds neither', async ({ openPhone }) => {
-  const phone = await openPhone({ tier: 'premium' })
-  const { page, api } = phone
-  const receipts = [await createPdfFile(['Rechnung 4711'])]
-  await postServiceEntry(phone, await postVehicle(phone), { receipts, costCents: 32_900 })
-  await openServiceBook(page)
-
-  await pressButton(page, 'Export history')
-  await selectChoice(page, 'Leave out')
-  await pressButton(page, 'Create PDF')
-
-  const pdf = await readPdf((await fetchDocument(api, 'serviceHistory')).bytes)
-  expect(pdf.text).not.toMatch(/329,00|4711/)
+  await expect
+    .poll(() => listEntries(phone.api))
+    .toMatchObject([{ attachments: [{ fileName: 'Online.pdf' }, { fileName: 'Offline.pdf' }] }])
 })

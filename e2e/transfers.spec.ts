@@ -1,4 +1,5 @@
 import { getField, pressButton, selectChoice } from './support/actions'
+import { listItems } from './support/api'
 import { expect, test } from './support/fixtures'
 import { postVehicle } from './support/garage'
 import { captureTransferCode, openServiceBook, postServiceEntry } from './support/serviceBook'
@@ -69,7 +70,7 @@ test('a buyer who has the VIN merges the history into that vehicle', async ({ op
   await pressButton(buyer.page, 'Add to garage')
 
   await expect(getReceivedEntries(buyer.page)).toHaveCount(3)
-  expect((await (await buyer.api.get('/vehicles')).json()).items).toHaveLength(1)
+  expect(await listItems(buyer.api, '/vehicles')).toHaveLength(1)
 })
 
 test('a revoked code is refused', async ({ openPhone }) => {

@@ -9,7 +9,7 @@ defineTour('calendar', async ({ openPhone, capture, texts }) => {
   const { common, calendar } = texts
   const filledPage = await fillGarage(await openPhone({ tier: 'free' }))
   await openTab(filledPage, common.tabs.Calendar)
-  await filledPage.getByText(calendar.permission.allow).waitFor()
+  await filledPage.getByText(calendar.permission.undetermined).waitFor()
   await capture(filledPage, 'permission')
   await pressButton(filledPage, new RegExp(calendar.permission.allow))
   await capture(filledPage, 'month')
@@ -32,6 +32,8 @@ defineTour('calendar', async ({ openPhone, capture, texts }) => {
   await capture(page, 'empty-denied')
 
   await pressButton(page, calendar.addAppointment)
+  await pressButton(page, common.save)
+  await capture(page, 'date-required')
   await pressButton(page, calendar.form.tyreChangeTemplate)
   await pickDate(page, calendar.fields.dueDate, getDateInDays(20))
   await page.getByRole('radio', { name: calendar.form.customValue }).first().click()

@@ -65,7 +65,7 @@ defineTour('garageStates', async ({ openPhone, capture, texts: { auth, common, g
       .forEach((key) => localStorage.removeItem(key)),
   )
   // A route handler that never answers keeps the request pending.
-  await page.route(`${API_URL}/vehicles*`, () => {})
+  await page.route(`${API_URL}/**`, () => {})
   await page.reload()
   await page.getByRole('progressbar').waitFor()
   await capture(page, 'loading')
@@ -92,6 +92,5 @@ defineTour('garageStates', async ({ openPhone, capture, texts: { auth, common, g
   await api.delete(`/vehicles/${vehicleId}`)
   await pressButton(page, common.save)
   await page.getByText(common.sync.notSaved).last().waitFor()
-  await page.getByText(garage.form.saved).waitFor({ state: 'hidden' })
   await capture(page, 'refused')
 })

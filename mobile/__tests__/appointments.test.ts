@@ -12,6 +12,7 @@ import { vehicles } from '@/stores/vehicles'
 import { useQueuedWrites } from '@/stores/writeQueue'
 import {
   buildNextOccurrence,
+  getAppointmentDetails,
   getNextOccurrenceId,
   getNextTyreChangeDate,
 } from '@/utils/appointments'
@@ -63,6 +64,14 @@ test.each([
   ['2027-11-02', '2028-04-15'],
 ])('on %s the next tyre change is suggested for %s', (today, expectedDate) => {
   expect(getNextTyreChangeDate(today)).toBe(expectedDate)
+})
+
+test.each([
+  ['is the title', 'other', 'Car wash\nWith wax', 'With wax'],
+  ['is too long for the title', 'other', 'x'.repeat(61), 'x'.repeat(61)],
+  ['belongs to a named type', 'service', 'Car wash\nWith wax', 'Car wash\nWith wax'],
+])('the details of a note whose first line %s', (_description, type, note, expectedDetails) => {
+  expect(getAppointmentDetails({ type, note })).toBe(expectedDetails)
 })
 
 test('completing a single appointment creates no other', async () => {

@@ -4,7 +4,8 @@ import { createErrorReply, createPage, mockApi } from '@/__tests__/support/mockA
 import { createEntry } from '@/__tests__/support/serviceBook'
 import { signIn } from '@/__tests__/support/session'
 import { waitForEmptyQueue } from '@/__tests__/support/writeQueue'
-import { correctServiceEntry, serviceEntries } from '@/stores/serviceEntries'
+import { serviceEntries } from '@/stores/serviceEntries'
+import { correctServiceEntry } from '@/stores/serviceEntryEdits'
 import { useQueuedWrites } from '@/stores/writeQueue'
 
 const PATCH_ROUTE = 'PATCH /service-entries/entry-1'

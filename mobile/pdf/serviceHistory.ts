@@ -11,7 +11,8 @@ import type { Vehicle } from '@/services/vehicleService'
 import type { CalendarDate } from '@/utils/dates'
 import { formatAmount, formatDate, formatDistance, joinDetails } from '@/utils/format'
 import { getDisplayedMileage } from '@/utils/mileage'
-import { splitDescription, sumCosts } from '@/utils/serviceEntries'
+import { sumCosts } from '@/utils/serviceEntries'
+import { splitTitle } from '@/utils/titles'
 import { getMakeAndModel } from '@/utils/vehicles'
 
 interface PrintedImage {
@@ -119,7 +120,7 @@ const renderEntry = (history: ServiceHistory, entry: ServiceEntry, index: number
     ? 'Vom Vorbesitzer, nach der Übernahme geändert'
     : 'Vom Vorbesitzer'
   const details = joinDetails(entry.workshop, entry.isFromPreviousOwner && origin)
-  const description = splitDescription(entry.description)
+  const description = splitTitle(entry.description)
   const cost = entry.costCents !== null && formatAmount(entry.costCents, 'de')
 
   return html`<tr class="${isShort && 'keep-together'}">

@@ -6,6 +6,7 @@ import type { Vehicle } from '@/services/vehicleService'
 import { parseCalendarDate, toCalendarDate } from '@/utils/dates'
 import type { CalendarDate } from '@/utils/dates'
 import { formatDate } from '@/utils/format'
+import { getShortTitle, splitTitle } from '@/utils/titles'
 
 export interface VehicleAppointment extends Appointment {
   vehicle: Vehicle
@@ -22,7 +23,14 @@ const UUID_NODE_LENGTH = 12
 
 /** An appointment of type `other` is named by the first line of its note. */
 export const getAppointmentTitle = ({ type, note }: Pick<Appointment, 'type' | 'note'>): string =>
-  (type === 'other' && note?.split('\n')[0]?.trim()) || i18n.t(`calendar.types.${type}`)
+  (type === 'other' && getShortTitle(note ?? '')) || i18n.t(`calendar.types.${type}`)
+
+/** The note without a first line that the title already shows in full. */
+export const getAppointmentDetails = (appointment: Pick<Appointment, 'type' | 'note'>): string => {
+  const note = appointment.note ?? ''
+  const { title, details } = splitTitle(note)
+  return title === getAppointmentTitle(appointment) ? details : note
+}
 
 export const countDaysUntil = (date: CalendarDate, today: CalendarDate): number =>
   differenceInCalendarDays(parseCalendarDate(date), parseCalendarDate(today))

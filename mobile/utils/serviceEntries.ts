@@ -1,9 +1,8 @@
 import type { ServiceEntry } from '@/services/serviceEntryService'
 import { compareReadings } from '@/utils/mileage'
 import { matchesQuery } from '@/utils/search'
-import { ellipsizeText } from '@/utils/text'
+import { getShortTitle } from '@/utils/titles'
 
-const MAX_TITLE_LENGTH = 60
 const MAX_WORKSHOP_SUGGESTIONS = 3
 
 export const ATTACHMENT_KINDS = ['receipt', 'photo'] as const
@@ -14,15 +13,8 @@ export interface HistoryCounts {
   photoCount: number
 }
 
-/** `title` is the first line, and `details` the other lines. */
-export const splitDescription = (description: string): { title: string; details: string } => {
-  const [title = ''] = description.split(/[\r\n]/, 1)
-  return { title, details: description.slice(title.length).trim() }
-}
-
-/** The first line of the description, shortened for lists and dialogs. */
 export const getEntryTitle = ({ description }: Pick<ServiceEntry, 'description'>): string =>
-  ellipsizeText(splitDescription(description).title, MAX_TITLE_LENGTH)
+  getShortTitle(description)
 
 export const sortNewestFirst = (entries: ServiceEntry[]): ServiceEntry[] =>
   [...entries].sort((a, b) => compareReadings(b, a))

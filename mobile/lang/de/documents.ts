@@ -1,5 +1,5 @@
 export default {
-  search: 'Dokumente durchsuchen',
+  search: 'Dokument suchen',
   filterLabel: 'Art des Dokuments',
   filters: {
     all: 'Alle',
@@ -23,7 +23,7 @@ export default {
   premium: {
     title: 'Alle Unterlagen an einem Ort',
     message:
-      'Mit Premium erstellst du Verträge, Prüfberichte und Servicehefte als PDF. Verträge, zu denen du eingeladen wirst, speicherst du kostenlos.',
+      'Mit Premium erstellst du Verträge, Prüfberichte und Servicehefte. Verträge auf Einladung sind kostenlos.',
     action: 'Premium ansehen',
   },
   deleteTitle: 'Dokument löschen?',

@@ -65,8 +65,8 @@ export default {
   },
   deletion: {
     action: 'Fahrzeug löschen',
-    title: '„{{name}}“ löschen?',
-    message: 'Das Fahrzeug wird endgültig gelöscht.',
+    title: 'Fahrzeug löschen?',
+    message: '„{{name}}“ wird endgültig gelöscht.',
     alsoDeleted: 'Mit ihm verschwinden:',
     appointments_one: '{{count}} Termin samt Erinnerung',
     appointments_other: '{{count}} Termine samt Erinnerungen',

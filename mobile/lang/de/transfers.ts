@@ -40,7 +40,7 @@ export default {
   },
   receive: {
     title: 'Servicehistorie empfangen',
-    rowHint: 'Für dein neu gekauftes Auto',
+    rowHint: 'Nach dem Autokauf',
     waitingTitle: 'Eine Servicehistorie wartet auf dich.',
     view: 'Ansehen',
     instruction:

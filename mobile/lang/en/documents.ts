@@ -9,7 +9,7 @@ export default {
     checkReport: 'Checks',
     serviceHistory: 'Service books',
   },
-  kinds: { contract: 'Contract', checkReport: 'Check report', serviceHistory: 'Service history' },
+  kinds: { contract: 'Contract', checkReport: 'Check report', serviceHistory: 'Service book' },
   document: 'Document',
   actions: 'Actions for {{title}}',
   empty: {

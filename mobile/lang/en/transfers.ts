@@ -42,7 +42,7 @@ export default {
   },
   receive: {
     title: 'Receive service history',
-    rowHint: 'For a car that you just bought',
+    rowHint: 'After buying a car',
     waitingTitle: 'A service history is waiting for you.',
     view: 'View',
     instruction:

@@ -93,10 +93,10 @@ const AppointmentDetailScreen = ({ navigation, route }: ScreenProps<'Appointment
         )
       }
     >
+      <AppointmentSummary appointment={appointment} vehicle={vehicle} />
       {appointment.isReminderEnabled && !appointment.done && (
         <PermissionBanner appointments={[appointment]} />
       )}
-      <AppointmentSummary appointment={appointment} vehicle={vehicle} />
       <Button
         variant="destructiveText"
         icon="trash-can-outline"

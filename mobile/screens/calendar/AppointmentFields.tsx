@@ -1,12 +1,14 @@
 import { Controller, useWatch } from 'react-hook-form'
 import type { UseFormReturn } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 
 import Button from '@/components/Button'
 import Card from '@/components/Card'
 import ChoiceGroup from '@/components/ChoiceGroup'
 import DateField from '@/components/DateField'
 import FormTextField from '@/components/FormTextField'
+import { useHasLargeText } from '@/hooks/useHasLargeText'
 import { useIsNarrow } from '@/hooks/useIsNarrow'
 import { buildAppointmentInput, remindDaysBefore } from '@/models/appointmentForm'
 import type { AppointmentFormInput, AppointmentFormOutput } from '@/models/appointmentForm'
@@ -29,14 +31,18 @@ interface AppointmentFieldsProps {
   form: UseFormReturn<AppointmentFormInput, unknown, AppointmentFormOutput>
   /** Offers the tyre-change template. */
   hasTemplate: boolean
+  /** Reports the date field's offset within the first card. */
+  onDueDateLayout: (offsetY: number) => void
 }
 
 const AppointmentFields = ({
   form: { control, getValues, setValue },
   hasTemplate,
+  onDueDateLayout,
 }: AppointmentFieldsProps) => {
   const { t } = useTranslation()
   const isNarrow = useIsNarrow()
+  const hasLargeText = useHasLargeText()
   const [type, dueDate, typedLeadTime, intervalMonths] = useWatch({
     control,
     name: ['type', 'dueDate', 'remindDaysBefore', 'repeatIntervalMonths'],
@@ -95,7 +101,7 @@ const AppointmentFields = ({
             icon: isNarrow ? undefined : ICON_BY_TYPE[value],
           }))}
           value={type}
-          columnCount={2}
+          columnCount={hasLargeText ? 1 : 2}
           onSelect={selectType}
         />
         {hasTemplate && (
@@ -106,19 +112,21 @@ const AppointmentFields = ({
             onPress={applyTyreChange}
           />
         )}
-        <Controller
-          control={control}
-          name="dueDate"
-          render={({ field, fieldState }) => (
-            <DateField
-              label={t('calendar.fields.dueDate')}
-              value={field.value}
-              hint={type === 'inspection' ? t('calendar.form.inspectionHint') : undefined}
-              error={fieldState.error?.message}
-              onChange={field.onChange}
-            />
-          )}
-        />
+        <View onLayout={({ nativeEvent }) => onDueDateLayout(nativeEvent.layout.y)}>
+          <Controller
+            control={control}
+            name="dueDate"
+            render={({ field, fieldState }) => (
+              <DateField
+                label={t('calendar.fields.dueDate')}
+                value={field.value}
+                hint={type === 'inspection' ? t('calendar.form.inspectionHint') : undefined}
+                error={fieldState.error?.message}
+                onChange={field.onChange}
+              />
+            )}
+          />
+        </View>
       </Card>
       <Card>
         <IntervalField

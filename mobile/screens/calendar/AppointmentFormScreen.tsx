@@ -33,6 +33,7 @@ const AppointmentFormScreen = ({
 }: ScreenProps<'AppointmentForm'>) => {
   const { t } = useTranslation()
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null)
+  const dueDateOffsetY = useRef(0)
   // Fixed for the life of the form, so that a second save creates no second appointment.
   const [appointmentId] = useState(() => params?.appointmentId ?? randomUUID())
   const [original] = useState(() => appointments.getRecord(appointmentId))
@@ -62,7 +63,7 @@ const AppointmentFormScreen = ({
     playHaptic('error')
     // Pickers take no focus, so the form does not scroll to them by itself.
     if (errors.vehicleId || errors.dueDate) {
-      scrollRef.current?.scrollTo({ y: 0 })
+      scrollRef.current?.scrollTo({ y: errors.vehicleId ? 0 : dueDateOffsetY.current })
     }
   }
 
@@ -75,7 +76,13 @@ const AppointmentFormScreen = ({
       footer={<Button label={t('common.save')} isLoading={save.isPending} onPress={save.run} />}
     >
       <WriteStatus recordId={appointmentId} />
-      <AppointmentFields form={form} hasTemplate={!original && !params?.prefill?.type} />
+      <AppointmentFields
+        form={form}
+        hasTemplate={!original && !params?.prefill?.type}
+        onDueDateLayout={(offsetY) => {
+          dueDateOffsetY.current = offsetY
+        }}
+      />
     </Screen>
   )
 }

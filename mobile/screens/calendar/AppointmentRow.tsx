@@ -23,6 +23,7 @@ const AppointmentRow = ({ appointment, vehicleName }: AppointmentRowProps) => {
       icon={getAppointmentIcon(appointment)}
       tone={getAppointmentTone(appointment, today)}
       title={getAppointmentTitle(appointment)}
+      titleLineCount={2}
       subtitle={joinDetails(vehicleName, formatDueDate(appointment.dueDate, today))}
       pill={<DuePill appointment={appointment} />}
       onPress={() => navigation.navigate('AppointmentDetail', { appointmentId: appointment.id })}

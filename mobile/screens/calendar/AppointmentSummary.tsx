@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native'
 
 import AppText from '@/components/AppText'
 import Card from '@/components/Card'
-import CarIllustration from '@/components/CarIllustration'
 import IconTile from '@/components/IconTile'
 import ListRow from '@/components/ListRow'
 import SectionHeading from '@/components/SectionHeading'
@@ -13,13 +12,17 @@ import { useToday } from '@/hooks/useToday'
 import { getAppointmentIcon, getAppointmentTone } from '@/screens/calendar/appointmentAppearance'
 import AppointmentRow from '@/screens/calendar/AppointmentRow'
 import DuePill from '@/screens/calendar/DuePill'
+import VehicleRow from '@/screens/garage/VehicleRow'
 import type { Appointment } from '@/services/appointmentService'
 import type { Vehicle } from '@/services/vehicleService'
 import { appointments } from '@/stores/appointments'
-import { getAppointmentTitle, getNextOccurrenceId } from '@/utils/appointments'
+import {
+  getAppointmentDetails,
+  getAppointmentTitle,
+  getNextOccurrenceId,
+} from '@/utils/appointments'
 import { formatDate } from '@/utils/format'
 import { getReminderTime, hasPendingReminder } from '@/utils/reminders'
-import { getVehicleName } from '@/utils/vehicles'
 
 interface AppointmentSummaryProps {
   appointment: Appointment
@@ -31,8 +34,8 @@ const AppointmentSummary = ({ appointment, vehicle }: AppointmentSummaryProps) =
   const navigation = useNavigation()
   const today = useToday()
   const nextOccurrence = appointments.useRecord(getNextOccurrenceId(appointment.id))
-  const { note, repeatIntervalMonths } = appointment
-  const title = getAppointmentTitle(appointment)
+  const { repeatIntervalMonths } = appointment
+  const details = getAppointmentDetails(appointment)
   const isReminderPending = hasPendingReminder(appointment, new Date())
 
   const describeReminder = (): string => {
@@ -55,18 +58,16 @@ const AppointmentSummary = ({ appointment, vehicle }: AppointmentSummaryProps) =
         </View>
         <View>
           <AppText role="heading" variant="title">
-            {title}
+            {getAppointmentTitle(appointment)}
           </AppText>
           <AppText isSecondary>{formatDate(appointment.dueDate, 'long')}</AppText>
         </View>
-        {note && note !== title ? <AppText selectable>{note}</AppText> : null}
+        {details ? <AppText selectable>{details}</AppText> : null}
         <WriteStatus recordId={appointment.id} />
       </Card>
       <Card isDivided>
-        <ListRow
-          title={getVehicleName(vehicle)}
-          subtitle={vehicle.plate ?? undefined}
-          trailing={<CarIllustration color={vehicle.color} width={96} />}
+        <VehicleRow
+          vehicle={vehicle}
           onPress={() => navigation.navigate('VehicleDetail', { vehicleId: vehicle.id })}
         />
         <ListRow

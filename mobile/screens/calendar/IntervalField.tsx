@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 
 import ChoiceGroup from '@/components/ChoiceGroup'
 import TextField from '@/components/TextField'
+import { useHasLargeText } from '@/hooks/useHasLargeText'
 import { useIsNarrow } from '@/hooks/useIsNarrow'
 import type { AppointmentFormInput, AppointmentFormOutput } from '@/models/appointmentForm'
 
@@ -34,7 +35,8 @@ const IntervalField = ({
   hint,
 }: IntervalFieldProps) => {
   const { t } = useTranslation()
-  const isNarrow = useIsNarrow()
+  const columnCount = useIsNarrow() ? 2 : 3
+  const hasLargeText = useHasLargeText()
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
@@ -62,7 +64,7 @@ const IntervalField = ({
           { value: CUSTOM, label: t('calendar.form.customValue') },
         ]}
         value={isCustom ? CUSTOM : (value ?? OFF)}
-        columnCount={isNarrow ? 2 : 3}
+        columnCount={hasLargeText ? undefined : columnCount}
         onSelect={selectChoice}
         hint={isCustom ? undefined : hint}
       />

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next'
 
 import BottomSheet from '@/components/BottomSheet'
 import Card from '@/components/Card'
-import CarIllustration from '@/components/CarIllustration'
-import ListRow from '@/components/ListRow'
 import PickerField from '@/components/PickerField'
+import VehicleRow from '@/screens/garage/VehicleRow'
 import { vehicles } from '@/stores/vehicles'
 import { getVehicleName, sortVehicles } from '@/utils/vehicles'
 
@@ -35,11 +34,9 @@ const VehicleField = ({ vehicleId, error, onChange }: VehicleFieldProps) => {
         <BottomSheet title={label} onDismiss={() => setIsOpen(false)}>
           <Card isDivided>
             {sortVehicles(allVehicles).map((vehicle) => (
-              <ListRow
+              <VehicleRow
                 key={vehicle.id}
-                title={getVehicleName(vehicle)}
-                subtitle={vehicle.plate ?? undefined}
-                trailing={<CarIllustration color={vehicle.color} width={88} />}
+                vehicle={vehicle}
                 onPress={() => {
                   setIsOpen(false)
                   onChange(vehicle.id)

@@ -29,6 +29,7 @@ const DocumentRow = ({ document, onOpen, onShowActions }: DocumentRowProps) => {
       <ListRow
         {...APPEARANCE_BY_KIND[document.kind]}
         title={document.title}
+        titleLineCount={3}
         subtitle={joinDetails(
           t(`documents.kinds.${document.kind}`),
           formatDate(document.createdAt, 'dayMonth'),

@@ -25,7 +25,7 @@ const DeleteVehicleButton = ({ vehicle, onDeleted }: DeleteVehicleButtonProps) =
       appointmentCount > 0 && t('garage.deletion.appointments', { count: appointmentCount }),
       serviceEntryCount > 0 && t('garage.deletion.serviceEntries', { count: serviceEntryCount }),
     ].filter(Boolean)
-    const message = t('garage.deletion.message')
+    const message = t('garage.deletion.message', { name: getVehicleName(vehicle) })
     return items.length === 0
       ? message
       : [`${message} ${t('garage.deletion.alsoDeleted')}`, ...items].join('\n• ')
@@ -33,7 +33,7 @@ const DeleteVehicleButton = ({ vehicle, onDeleted }: DeleteVehicleButtonProps) =
 
   const deletion = useAction(async () => {
     const isConfirmed = await requestConfirmation({
-      title: t('garage.deletion.title', { name: getVehicleName(vehicle) }),
+      title: t('garage.deletion.title'),
       message: describeLoss(),
       confirmLabel: t('common.delete'),
       isDestructive: true,

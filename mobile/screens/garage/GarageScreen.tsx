@@ -28,7 +28,6 @@ const GarageScreen = () => {
   const appointments = useVehicleAppointments()
   const incomingTransfers = useOpenTransfers('incoming')
   const sortedVehicles = useMemo(() => sortVehicles(records), [records])
-  const isEmpty = hasLoaded && records.length === 0
   const openForm = (): void => navigation.navigate('VehicleForm')
 
   return (
@@ -36,7 +35,9 @@ const GarageScreen = () => {
       isTab
       isScrollable={false}
       title={t('common.tabs.Garage')}
-      floatingAction={isEmpty ? undefined : { label: t('garage.addVehicle'), onPress: openForm }}
+      floatingAction={
+        records.length > 0 ? { label: t('garage.addVehicle'), onPress: openForm } : undefined
+      }
     >
       <RecordList
         items={sortedVehicles}

@@ -7,6 +7,7 @@ import CarIllustration from '@/components/CarIllustration'
 import Icon from '@/components/Icon'
 import LicensePlate from '@/components/LicensePlate'
 import WriteStatus from '@/components/WriteStatus'
+import { useHasLargeText } from '@/hooks/useHasLargeText'
 import { getAppointmentIcon } from '@/screens/calendar/appointmentAppearance'
 import DuePill from '@/screens/calendar/DuePill'
 import type { Appointment } from '@/services/appointmentService'
@@ -28,6 +29,7 @@ interface VehicleCardProps {
 const VehicleCard = ({ vehicle, nextAppointment, onPress }: VehicleCardProps) => {
   const { t } = useTranslation()
   const { width } = useWindowDimensions()
+  const hasLargeText = useHasLargeText()
   const mileageKm = useDisplayedMileage(vehicle)
 
   return (
@@ -47,10 +49,12 @@ const VehicleCard = ({ vehicle, nextAppointment, onPress }: VehicleCardProps) =>
               </View>
             ) : null}
           </View>
-          <CarIllustration
-            color={vehicle.color}
-            width={Math.min(width * ILLUSTRATION_WIDTH_RATIO, MAX_ILLUSTRATION_WIDTH)}
-          />
+          {!hasLargeText && (
+            <CarIllustration
+              color={vehicle.color}
+              width={Math.min(width * ILLUSTRATION_WIDTH_RATIO, MAX_ILLUSTRATION_WIDTH)}
+            />
+          )}
         </View>
         <WriteStatus recordId={vehicle.id} />
       </View>

@@ -13,6 +13,9 @@ import type { Vehicle } from '@/services/vehicleService'
 import { formatDate } from '@/utils/format'
 import { showToast } from '@/utils/toast'
 
+// Keeps a VIN on one line.
+const MAX_VALUE_FONT_SCALE = 1.4
+
 interface VehicleDataSectionProps {
   vehicle: Vehicle
   onEdit: () => void
@@ -49,7 +52,9 @@ const VehicleDataSection = ({ vehicle, onEdit }: VehicleDataSectionProps) => {
                 <AppText variant="caption" isSecondary>
                   {label}
                 </AppText>
-                <AppText variant="bodyStrong">{value}</AppText>
+                <AppText variant="bodyStrong" maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE}>
+                  {value}
+                </AppText>
               </View>
               <IconButton
                 icon="content-copy"

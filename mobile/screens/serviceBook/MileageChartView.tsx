@@ -12,6 +12,7 @@ import { buildMileageChart } from '@/utils/mileageChart'
 const HEIGHT = 80
 // Keeps the marker of the last reading inside the canvas.
 const INSET = 5
+const MAX_AXIS_FONT_SCALE = 1.4
 
 interface MileageChartViewProps {
   readings: MileageReading[]
@@ -59,10 +60,10 @@ const MileageChartView = ({ readings }: MileageChartViewProps) => {
         )}
       </Svg>
       <View style={styles.axis}>
-        <AppText variant="caption" isSecondary>
+        <AppText variant="caption" isSecondary maxFontSizeMultiplier={MAX_AXIS_FONT_SCALE}>
           {firstDate}
         </AppText>
-        <AppText variant="caption" isSecondary>
+        <AppText variant="caption" isSecondary maxFontSizeMultiplier={MAX_AXIS_FONT_SCALE}>
           {lastDate}
         </AppText>
       </View>

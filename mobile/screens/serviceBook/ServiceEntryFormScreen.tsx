@@ -17,12 +17,8 @@ import type { ScreenProps } from '@/navigation/types'
 import { confirmMileage } from '@/screens/serviceBook/confirmMileage'
 import ServiceEntryFields from '@/screens/serviceBook/ServiceEntryFields'
 import type { ServiceEntry } from '@/services/serviceEntryService'
-import {
-  correctServiceEntry,
-  discardUnsavedAttachments,
-  serviceEntries,
-  useServiceEntries,
-} from '@/stores/serviceEntries'
+import { serviceEntries, useServiceEntries } from '@/stores/serviceEntries'
+import { correctServiceEntry, discardUnsavedAttachments } from '@/stores/serviceEntryEdits'
 import { formatDistance } from '@/utils/format'
 import { playHaptic } from '@/utils/haptics'
 import { showToast } from '@/utils/toast'

@@ -6,6 +6,7 @@ import AppText from '@/components/AppText'
 import Icon from '@/components/Icon'
 import ListRow from '@/components/ListRow'
 import WriteStatus from '@/components/WriteStatus'
+import { useHasLargeText } from '@/hooks/useHasLargeText'
 import PreviousOwnerPill from '@/screens/serviceBook/PreviousOwnerPill'
 import type { ServiceEntry } from '@/services/serviceEntryService'
 import { formatAmount, formatDate, formatDistance, joinDetails } from '@/utils/format'
@@ -24,11 +25,12 @@ const ServiceEntryRow = ({ entry, isYearOmitted }: ServiceEntryRowProps) => {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { width, fontScale } = useWindowDimensions()
+  const hasLargeText = useHasLargeText()
   const attachmentCount = entry.attachments.length
   const date = formatDate(entry.date, isYearOmitted ? 'dayMonth' : 'medium')
 
-  const trailing = (
-    <View style={styles.trailing}>
+  const figures = (
+    <View style={hasLargeText ? styles.figuresLine : styles.figuresColumn}>
       {entry.costCents !== null && (
         <AppText variant="bodyStrong">{formatAmount(entry.costCents)}</AppText>
       )}
@@ -51,8 +53,9 @@ const ServiceEntryRow = ({ entry, isYearOmitted }: ServiceEntryRowProps) => {
     <ListRow
       icon={width / fontScale >= MIN_WIDTH_WITH_ICON ? 'wrench-outline' : undefined}
       title={getEntryTitle(entry)}
+      titleLineCount={2}
       subtitle={joinDetails(date, formatDistance(entry.mileageKm))}
-      trailing={trailing}
+      trailing={!hasLargeText && figures}
       onPress={() => navigation.navigate('ServiceEntry', { entryId: entry.id })}
     >
       {entry.workshop ? (
@@ -60,6 +63,7 @@ const ServiceEntryRow = ({ entry, isYearOmitted }: ServiceEntryRowProps) => {
           {entry.workshop}
         </AppText>
       ) : null}
+      {hasLargeText && figures}
       <PreviousOwnerPill entry={entry} />
       <WriteStatus recordId={entry.id} />
     </ListRow>
@@ -67,7 +71,8 @@ const ServiceEntryRow = ({ entry, isYearOmitted }: ServiceEntryRowProps) => {
 }
 
 const styles = StyleSheet.create({
-  trailing: { alignItems: 'flex-end', gap: 2 },
+  figuresColumn: { alignItems: 'flex-end', gap: 2 },
+  figuresLine: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   attachments: { flexDirection: 'row', alignItems: 'center', gap: 2 },
 })
 

@@ -9,7 +9,7 @@ import PreviousOwnerPill from '@/screens/serviceBook/PreviousOwnerPill'
 import StatisticRow from '@/screens/serviceBook/StatisticRow'
 import type { ServiceEntry } from '@/services/serviceEntryService'
 import { formatAmount, formatDate, formatInteger } from '@/utils/format'
-import { splitDescription } from '@/utils/serviceEntries'
+import { splitTitle } from '@/utils/titles'
 
 interface ServiceEntrySummaryProps {
   entry: ServiceEntry
@@ -17,7 +17,7 @@ interface ServiceEntrySummaryProps {
 
 const ServiceEntrySummary = ({ entry }: ServiceEntrySummaryProps) => {
   const { t } = useTranslation()
-  const { title, details } = splitDescription(entry.description)
+  const { title, details } = splitTitle(entry.description)
   const statistics = [
     { label: t('serviceBook.totals.mileage'), value: formatInteger(entry.mileageKm) },
   ]

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import AppText from '@/components/AppText'
 import { fonts } from '@/config/theme'
 
-export interface Statistic {
+interface Statistic {
   label: string
   value: string
 }

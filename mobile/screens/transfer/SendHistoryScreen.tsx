@@ -1,16 +1,15 @@
 import { useTranslation } from 'react-i18next'
 
-import ListRow from '@/components/ListRow'
 import RecordList from '@/components/RecordList'
 import Screen from '@/components/Screen'
 import { useRefresh } from '@/hooks/useRefresh'
 import type { ScreenProps } from '@/navigation/types'
+import VehicleRow from '@/screens/garage/VehicleRow'
 import SendHistoryForm from '@/screens/transfer/SendHistoryForm'
 import { refreshServiceBook } from '@/stores/serviceEntries'
 import { refreshTransfers } from '@/stores/transfers'
 import { vehicles } from '@/stores/vehicles'
-import { joinDetails } from '@/utils/format'
-import { getMakeAndModel, getVehicleName, sortVehicles } from '@/utils/vehicles'
+import { sortVehicles } from '@/utils/vehicles'
 
 const refreshAll = () => Promise.all([refreshServiceBook(), refreshTransfers()])
 
@@ -42,12 +41,7 @@ const SendHistoryScreen = ({ navigation, route }: ScreenProps<'SendHistory'>) =>
         items={sortVehicles(allVehicles)}
         getHeading={() => t('transfers.send.chooseVehicle')}
         renderItem={(item) => (
-          <ListRow
-            icon="car-outline"
-            title={getVehicleName(item)}
-            subtitle={joinDetails(item.nickname && getMakeAndModel(item), item.plate)}
-            onPress={() => navigation.setParams({ vehicleId: item.id })}
-          />
+          <VehicleRow vehicle={item} onPress={() => navigation.setParams({ vehicleId: item.id })} />
         )}
         hasLoaded={hasLoaded}
         refreshState={refreshState}
