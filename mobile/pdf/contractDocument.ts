@@ -18,7 +18,7 @@ const STYLES = `
   .subtitle { font-size: 11pt; }
   .small { font-size: 8pt; }
   .draft { margin-top: 10pt; padding: 5pt; border: 1pt dashed ${PDF_COLORS.tones.notice.text}; color: ${PDF_COLORS.tones.notice.text}; text-align: center; }
-  .columns { display: flex; justify-content: space-between; margin-top: 12pt; }
+  .columns { display: flex; justify-content: space-between; margin: 12pt 1pt 0 0; }
   .columns > div { width: 48.5%; }
   .party { padding: 8pt 10pt; border: 0.5pt solid ${PDF_COLORS.inputBorder}; }
   .party .row { padding: 1pt 0; border: 0; font-size: 9pt; }
@@ -30,7 +30,11 @@ const STYLES = `
   .value { flex: 1; font-weight: bold; }
   .party .value { font-weight: normal; }
   .blank { display: block; height: 18pt; border-bottom: 0.5pt solid ${PDF_COLORS.text}; }
+  .row.unfilled, .note.unfilled { border-bottom: 0; }
+  .row.unfilled { align-items: flex-end; }
   .note { padding: 2.5pt 0; border-bottom: 0.5pt solid ${PDF_COLORS.border}; }
+  .note.unfilled { margin-top: 8pt; }
+  .note .blank { height: 28pt; }
   .note .secondary { break-after: avoid; page-break-after: avoid; }
   .clause { margin: 6pt 0 5pt; text-align: justify; }
   .numbered { position: relative; padding-left: 20pt; }
@@ -41,18 +45,33 @@ const STYLES = `
   .hash { margin-top: 14pt; }
 `
 
+// The handover protocol and the sale notices are set tighter, so that they usually fit one page.
+const MAX_COMPACT_SECTION_COUNT = 3
+const COMPACT_STYLES = `
+  body { font-size: 9.5pt; line-height: 1.3; }
+  h1 { font-size: 22pt; }
+  h2 { margin-top: 12pt; }
+  .row, .note { padding: 2pt 0; }
+  .label { width: 40%; }
+  .closing { padding-top: 0; }
+  .signature { height: 52pt; }
+  .signature svg { height: 50pt; }
+  .hash { margin: 8pt 0 0; }
+`
+
 const renderText = (text: string): Html =>
   text ? renderMultiline(text) : html`<span class="blank"></span>`
 
 const renderBlock = (block: Block, clauses: Block[] = []): Html => {
+  const stateClass = block.text ? '' : 'unfilled'
   switch (block.kind) {
     case 'row':
-      return html`<div class="row keep-together">
+      return html`<div class="row keep-together ${stateClass}">
         <div class="label secondary">${block.label}</div>
         <div class="value">${renderText(block.text)}</div>
       </div>`
     case 'note':
-      return html`<div class="note">
+      return html`<div class="note ${stateClass}">
         <div class="secondary">${block.label}</div>
         <div>${renderText(block.text)}</div>
       </div>`
@@ -74,8 +93,10 @@ const renderParty = ({ heading, name, blocks }: Schemas['ContentParty']): Html =
 
 const renderSection = ({ number, heading, blocks }: Schemas['ContentSection']): Html => {
   const clauses = blocks.filter(({ kind }) => kind === 'clause')
-  return html`<h2>§ ${number} ${heading}</h2>
-    ${blocks.map((block) => renderBlock(block, clauses))}`
+  return html`<section class="keep-together">
+    <h2>§ ${number} ${heading}</h2>
+    ${blocks.map((block) => renderBlock(block, clauses))}
+  </section>`
 }
 
 const renderSignature = ({
@@ -104,9 +125,23 @@ const renderSignature = ({
     <div class="small secondary">${label} · ${signedAtText ?? 'Ort, Datum, Unterschrift'}</div>
   </div>`
 
+/** The last section shares the page with the signatures, so that they never stand alone. */
+const renderClosing = (content: ContractContent): Html =>
+  html`<div class="keep-together">
+    ${content.sections.slice(-1).map(renderSection)}
+    <div class="closing keep-together">
+      ${content.soloNote && html`<p>${content.soloNote}</p>`}
+      <div class="columns">${content.signatures.map(renderSignature)}</div>
+      <p class="hash small secondary">
+        ${content.reference}<br />
+        Prüfsumme des Inhalts (SHA-256): ${content.contentHash}
+      </p>
+    </div>
+  </div>`
+
 export const buildContractDocument = (content: ContractContent): PdfContent => ({
   title: content.documentTitle,
-  styles: STYLES,
+  styles: content.sections.length <= MAX_COMPACT_SECTION_COUNT ? STYLES + COMPACT_STYLES : STYLES,
   body: html`<header>
       <h1>${content.title}</h1>
       <p class="subtitle">${content.subtitle}</p>
@@ -114,10 +149,5 @@ export const buildContractDocument = (content: ContractContent): PdfContent => (
     </header>
     ${content.isDraft && html`<div class="draft"><b>Entwurf</b> – gilt erst mit den Unterschriften beider Parteien</div>`}
     <div class="columns">${content.parties.map(renderParty)}</div>
-    ${content.sections.map(renderSection)}
-    <div class="closing keep-together">
-      ${content.soloNote && html`<p>${content.soloNote}</p>`}
-      <div class="columns">${content.signatures.map(renderSignature)}</div>
-      <p class="hash small secondary">Prüfsumme des Inhalts (SHA-256): ${content.contentHash}</p>
-    </div>`,
+    ${content.sections.slice(0, -1).map(renderSection)} ${renderClosing(content)}`,
 })

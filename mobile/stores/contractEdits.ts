@@ -65,7 +65,7 @@ export const useFieldEdit = (
     useShallow((writes) => {
       const edits = selectFieldEdits(writes, contractId, fieldKey)
       const latestEdit = edits.at(-1)
-      return latestEdit && { ...latestEdit, refusal: edits.find((e) => e.refusal)?.refusal }
+      return latestEdit && { ...latestEdit, refusal: edits.find(({ refusal }) => refusal)?.refusal }
     }),
   )
 

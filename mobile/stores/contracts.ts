@@ -4,8 +4,8 @@ import { useShallow } from 'zustand/shallow'
 
 import { ApiError } from '@/services/ApiError'
 import type { Schemas } from '@/services/apiTypes'
-import { fetchCatalogue, fetchContract, fetchContracts } from '@/services/contractService'
-import type { Contract, ContractCatalogue, ContractSummary } from '@/services/contractTypes'
+import { fetchContract, fetchContracts } from '@/services/contractService'
+import type { Contract, ContractSummary } from '@/services/contractTypes'
 import { applyFieldUpdate } from '@/stores/contractEvents'
 import type { QueuedWrite } from '@/stores/queuedWrite'
 import { createRecordCache } from '@/stores/recordCache'
@@ -16,7 +16,6 @@ import { useQueuedWrites } from '@/stores/writeQueue'
 export const FIELD_EDIT_WRITE_TYPE = 'contractField'
 
 const contractStore = createUserStore<Contract>('contracts')
-const catalogueStore = createUserStore<ContractCatalogue>('contractCatalogue')
 const clearedSignatureNotices = createUserStore<true>('clearedSignatureNotices')
 const useIsGoneById = create<Record<string, boolean>>(() => ({}))
 // The revision up to which no change is missing. `Contract.revision` also advances past a lost event.
@@ -41,15 +40,28 @@ export const useContractSelector = <T>(
 export const useIsContractGone = (id: string): boolean =>
   useIsGoneById((isGoneById) => isGoneById[id] ?? false)
 
-export const useCatalogue = (): ContractCatalogue | undefined =>
-  catalogueStore.useEntries((entries) => entries.current)
-
 export const isPendingEdit = (write: QueuedWrite): boolean =>
   write.type === FIELD_EDIT_WRITE_TYPE && !write.refusal
 
+const hasPendingEdits = (writes: QueuedWrite[], id: string): boolean =>
+  writes.some((write) => write.partitionKey === id && isPendingEdit(write))
+
 /** Whether an edit still has to reach the server. A refused edit never will, so it is excluded. */
 export const useHasPendingEdits = (id: string): boolean =>
-  useQueuedWrites((writes) => writes.some((w) => w.partitionKey === id && isPendingEdit(w)))
+  useQueuedWrites((writes) => hasPendingEdits(writes, id))
+
+/** Resolves once the server has acknowledged or refused each edit of the contract. */
+export const waitForPendingEdits = (id: string): Promise<void> =>
+  new Promise((resolve) => {
+    const resolveIfSent = (writes: QueuedWrite[]): void => {
+      if (!hasPendingEdits(writes, id)) {
+        unsubscribe()
+        resolve()
+      }
+    }
+    const unsubscribe = useQueuedWrites.subscribe(resolveIfSent)
+    resolveIfSent(useQueuedWrites.getState())
+  })
 
 /** Whether a change has cleared a signature, and nobody has signed since. */
 export const useHasClearedSignatures = (id: string): boolean =>
@@ -58,11 +70,11 @@ export const useHasClearedSignatures = (id: string): boolean =>
 export const dismissClearedSignatures = (id: string): Promise<void> =>
   clearedSignatureNotices.removeEntries([id])
 
-const trackSignatures = async (previous: Contract, next: Contract): Promise<void> => {
+const updateClearedNotice = async (previous: Contract, next: Contract): Promise<void> => {
   // An amendment clears the signatures of a locked stage, and has a notice of its own.
+  const signedStages = next.signatures.map(({ stage }) => stage)
   const isCleared = previous.signatures.some(
-    ({ stage }) =>
-      !previous.lockedStages.includes(stage) && !next.signatures.some((s) => s.stage === stage),
+    ({ stage }) => !previous.lockedStages.includes(stage) && !signedStages.includes(stage),
   )
   if (next.signatures.length > previous.signatures.length) {
     await dismissClearedSignatures(next.id)
@@ -75,7 +87,7 @@ const putContract = async (contract: Contract): Promise<void> => {
   const previous = getContract(contract.id)
   await Promise.all([
     contractStore.putEntries({ [contract.id]: contract }),
-    previous && trackSignatures(previous, contract),
+    previous && updateClearedNotice(previous, contract),
   ])
 }
 
@@ -151,12 +163,4 @@ export const refreshContracts = async (): Promise<void> => {
   const summaryById = contractSummaries.useRecordById.getState()
   const unlistedIds = Object.keys(contractStore.getEntries()).filter((id) => !(id in summaryById))
   await Promise.all(unlistedIds.map(evictContract))
-}
-
-export const refreshCatalogue = async (): Promise<void> => {
-  const catalogue = await fetchCatalogue()
-  // A new object would re-render every field of an open editor.
-  if (JSON.stringify(catalogue) !== JSON.stringify(catalogueStore.getEntries().current)) {
-    await catalogueStore.putEntries({ current: catalogue })
-  }
 }

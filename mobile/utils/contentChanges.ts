@@ -6,6 +6,7 @@ type ContentBody = Pick<Schemas['ContractContent'], 'parties' | 'sections'>
 export interface ContentChanges {
   /** By block key: the text at the last review, or null for a new block. */
   previousTextByKey: Map<string, string | null>
+  /** Without blank lines for ink, which stated nothing. */
   removedBlocks: Block[]
 }
 
@@ -28,6 +29,6 @@ export const compareBlocks = (reviewedBlocks: Block[], blocks: Block[]): Content
     previousTextByKey: new Map(
       changedBlocks.map(({ key }) => [key, reviewedTextByKey.get(key) ?? null]),
     ),
-    removedBlocks: reviewedBlocks.filter(({ key }) => !currentKeys.has(key)),
+    removedBlocks: reviewedBlocks.filter(({ key, text }) => text !== '' && !currentKeys.has(key)),
   }
 }

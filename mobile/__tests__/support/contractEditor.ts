@@ -9,6 +9,14 @@ import { signIn } from '@/__tests__/support/session'
 export const openSection = (title) => pressButton(new RegExp(`^${title}`))
 export const broadcastEvent = (event, body) => act(async () => socketServer.broadcast(event, body))
 
+export const openAsPremiumUser = async (screenName, params, routes = {}) => {
+  const api = mockContractApi(createContract(), routes)
+  await signIn({ isPremium: true })
+  await renderApp()
+  await openScreen(screenName, params)
+  return api
+}
+
 export const openEditor = async (overrides, fieldKey) => {
   const contract = createContract(overrides)
   const api = mockContractApi(contract)

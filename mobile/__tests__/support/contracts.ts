@@ -121,5 +121,8 @@ export const mockContractApi = (contract, additionalRoutes = {}) => {
   return { routes, requests: mockApi(routes) }
 }
 
+export const listBodies = (requests, expectedRoute) =>
+  requests.filter(({ route }) => route === expectedRoute).map(({ body }) => body)
+
 export const listSentEdits = () =>
   socketServer.requests.filter(({ event }) => event === 'field:update').map(({ body }) => body)

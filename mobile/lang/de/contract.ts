@@ -40,7 +40,7 @@ export default {
     code: 'Einladungscode',
     incomplete: 'Der Code hat 6 Zeichen.',
     privacy:
-      'Die andere Seite sieht deine E-Mail-Adresse und deine Angaben im Vertrag. Name, Anschrift, Geburtsdatum und Telefon kommen aus deinem letzten Vertrag.',
+      'Die andere Seite sieht deine E-Mail-Adresse und deine Angaben im Vertrag. Hattest du schon einen Vertrag, übernehmen wir daraus Name, Anschrift, Geburtsdatum und Telefon.',
     submit: 'Beitreten',
   },
   links: {
@@ -92,6 +92,7 @@ export default {
   presence: {
     online: 'ist online',
     away: 'ist offline',
+    deleted: 'Konto gelöscht',
     unknown: 'Status unbekannt',
     inField: 'bei: {{label}}',
     notJoined: 'Noch nicht dabei',
@@ -108,6 +109,7 @@ export default {
   },
   section: {
     complete: 'Vollständig',
+    incomplete: 'Unvollständig',
     deferred: 'Erst am Tag der Übergabe',
     missing_one: 'Noch {{count}} Angabe',
     missing_other: 'Noch {{count}} Angaben',
@@ -121,14 +123,14 @@ export default {
   footer: {
     preview: 'Vorschau',
     nextField: 'Nächste Angabe',
-    review: 'Prüfen und unterschreiben',
-    signatures: 'Unterschriften ansehen',
+    review: 'Zur Unterschrift',
+    signatures: 'Unterschriften',
     summary: 'Zur Übersicht',
   },
-  breakdown: {
-    priceCents: 'Kaufpreis',
-    depositCents: 'Anzahlung',
-    balanceCents: 'Restbetrag',
+  amounts: {
+    price: 'Kaufpreis',
+    deposit: 'Anzahlung',
+    balance: 'Restbetrag',
   },
   typedDates: {
     date: {
@@ -159,7 +161,7 @@ export default {
     odometer: 'Wie oben im Vertrag',
   },
   notices: {
-    signaturesCleared: 'Der Vertrag wurde geändert. Die Unterschrift ist deshalb zurückgesetzt.',
+    signaturesCleared: 'Eine Änderung hat die Unterschrift zurückgesetzt.',
     dismiss: 'Verstanden',
     signedBy: {
       seller: 'Der Verkäufer hat unterschrieben. Jede Änderung setzt die Unterschrift zurück.',
@@ -185,7 +187,7 @@ export default {
     amend: {
       label: 'Vertrag ändern',
       summary: 'Beide unterschreiben danach neu',
-      question: 'Unterschriebenen Vertrag ändern?',
+      question: 'Vertrag noch einmal ändern?',
       consequence:
         'Beide Unterschriften werden zurückgesetzt. Die unterschriebene Fassung bleibt erhalten und gilt, bis ihr beide neu unterschreibt.',
     },

@@ -42,7 +42,7 @@ export default {
     code: 'Invite code',
     incomplete: 'The code has 6 characters.',
     privacy:
-      'The other party sees your email address and your entries. Name, address, date of birth and phone come from your last contract.',
+      'The other party sees your email address and your entries. If you have had a contract before, your name, address, date of birth and phone are copied from it.',
     submit: 'Join',
   },
   links: {
@@ -91,6 +91,7 @@ export default {
   presence: {
     online: 'is online',
     away: 'is offline',
+    deleted: 'Account deleted',
     unknown: 'Status unknown',
     inField: 'at: {{label}}',
     notJoined: 'Not joined yet',
@@ -107,6 +108,7 @@ export default {
   },
   section: {
     complete: 'Complete',
+    incomplete: 'Incomplete',
     deferred: 'On the day of the handover',
     missing_one: '{{count}} entry left',
     missing_other: '{{count}} entries left',
@@ -124,10 +126,10 @@ export default {
     signatures: 'View signatures',
     summary: 'Go to summary',
   },
-  breakdown: {
-    priceCents: 'Price',
-    depositCents: 'Deposit',
-    balanceCents: 'Balance',
+  amounts: {
+    price: 'Price',
+    deposit: 'Deposit',
+    balance: 'Balance',
   },
   typedDates: {
     date: {

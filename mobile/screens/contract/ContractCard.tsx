@@ -7,6 +7,7 @@ import Card from '@/components/Card'
 import Pill from '@/components/Pill'
 import ProgressBar from '@/components/ProgressBar'
 import type { Tone } from '@/config/theme'
+import { useIsNarrow } from '@/hooks/useIsNarrow'
 import type { ContractSummary } from '@/services/contractTypes'
 import { formatShortAmount, joinDetails } from '@/utils/format'
 
@@ -45,6 +46,7 @@ const getProgressByStep = ({ status, activeStage, progress }: ContractSummary) =
 const ContractCard = ({ contract }: { contract: ContractSummary }) => {
   const { t } = useTranslation()
   const navigation = useNavigation()
+  const isNarrow = useIsNarrow()
   const { id: contractId, ownRole, counterpartyName, priceCents } = contract
   const phase = getPhase(contract)
   const progressByStep = getProgressByStep(contract)
@@ -52,21 +54,21 @@ const ContractCard = ({ contract }: { contract: ContractSummary }) => {
 
   return (
     <Card onPress={() => navigation.navigate(screenName, { contractId })}>
-      <View style={styles.heading}>
-        <View style={styles.texts}>
-          <AppText variant="subtitle" numberOfLines={2}>
+      <View style={styles.texts}>
+        <View style={isNarrow ? styles.stackedHeading : styles.heading}>
+          <AppText variant="subtitle" numberOfLines={3} style={!isNarrow && styles.title}>
             {contract.vehicleTitle ?? t('contract.title')}
           </AppText>
-          <AppText variant="caption" isSecondary numberOfLines={3}>
-            {joinDetails(
-              counterpartyName
-                ? t(`contract.card.withCounterparty.${ownRole}`, { name: counterpartyName })
-                : t(`contract.card.withoutCounterparty.${ownRole}`),
-              priceCents !== null && formatShortAmount(priceCents),
-            )}
-          </AppText>
+          <Pill label={t(`contract.card.phases.${phase}`)} tone={TONE_BY_PHASE[phase]} />
         </View>
-        <Pill label={t(`contract.card.phases.${phase}`)} tone={TONE_BY_PHASE[phase]} />
+        <AppText variant="caption" isSecondary>
+          {joinDetails(
+            counterpartyName
+              ? t(`contract.card.withCounterparty.${ownRole}`, { name: counterpartyName })
+              : t(`contract.card.withoutCounterparty.${ownRole}`),
+            priceCents !== null && formatShortAmount(priceCents),
+          )}
+        </AppText>
       </View>
       {contract.activeStage !== null && (
         <View aria-hidden style={styles.steps}>
@@ -85,8 +87,10 @@ const ContractCard = ({ contract }: { contract: ContractSummary }) => {
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  texts: { flex: 1, gap: 2 },
+  texts: { gap: 4 },
+  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
+  stackedHeading: { flexDirection: 'column-reverse', alignItems: 'flex-start', gap: 8 },
+  title: { flex: 1 },
   steps: { flexDirection: 'row', gap: 6 },
   step: { flex: 1, gap: 6 },
 })

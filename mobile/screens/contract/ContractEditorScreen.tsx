@@ -6,13 +6,8 @@ import { useLiveContract } from '@/hooks/useLiveContract'
 import { useRefresh } from '@/hooks/useRefresh'
 import type { ScreenProps } from '@/navigation/types'
 import ContractEditor from '@/screens/contract/editor/ContractEditor'
-import {
-  refreshCatalogue,
-  refreshContract,
-  useCatalogue,
-  useContractSelector,
-  useIsContractGone,
-} from '@/stores/contracts'
+import { refreshCatalogue, useCatalogue } from '@/stores/contractCatalogue'
+import { refreshContract, useContractSelector, useIsContractGone } from '@/stores/contracts'
 
 const ContractEditorScreen = ({ route }: ScreenProps<'ContractEditor'>) => {
   const { t } = useTranslation()

@@ -9,11 +9,14 @@ import FieldMessage from '@/components/FieldMessage'
 import Screen from '@/components/Screen'
 import SectionHeading from '@/components/SectionHeading'
 import { useAction } from '@/hooks/useAction'
+import { requirePremium } from '@/navigation/requirePremium'
 import type { ScreenProps } from '@/navigation/types'
 import OptionCard from '@/screens/contract/OptionCard'
-import { startContract } from '@/screens/contract/startContract'
 import type { Schemas } from '@/services/apiTypes'
+import { createContract } from '@/services/contractService'
 import type { ContractRole } from '@/services/contractTypes'
+import { storeContract } from '@/stores/contracts'
+import { confirmDisclaimer } from '@/stores/disclaimer'
 
 const ROLE_OPTIONS = [
   { role: 'seller', icon: 'tag-outline' },
@@ -51,9 +54,10 @@ const NewContractScreen = ({ navigation, route }: ScreenProps<'NewContract'>) =>
     async () => {
       const { hostRole } = selection
       setError(hostRole ? undefined : t('contract.new.roleMissing'))
-      const contractId = hostRole && (await startContract({ ...preset, ...selection, hostRole }))
-      if (contractId) {
-        navigation.replace('ContractEditor', { contractId })
+      if (hostRole && (await requirePremium()) && (await confirmDisclaimer('contract'))) {
+        const contract = await createContract({ ...preset, ...selection, hostRole })
+        await storeContract(contract)
+        navigation.replace('ContractEditor', { contractId: contract.id })
       }
     },
     (message) => setError(message),

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 
 import Button from '@/components/Button'
 import { buildSellerPreset } from '@/screens/contract/presets'
-import { openNewContract } from '@/screens/contract/startContract'
+import { openNewContract } from '@/screens/contract/openNewContract'
 import type { Vehicle } from '@/services/vehicleService'
 import { listAppointments } from '@/stores/appointments'
 import { useDisplayedMileage } from '@/stores/serviceEntries'

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
 import ContractCard from '@/screens/contract/ContractCard'
-import { openNewContract } from '@/screens/contract/startContract'
+import { openNewContract } from '@/screens/contract/openNewContract'
 import type { ToolSource } from '@/screens/tools/toolSource'
 import { contractSummaries, refreshContracts } from '@/stores/contracts'
 

@@ -1,16 +1,20 @@
 import { useCallback, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import AppText from '@/components/AppText'
 import ButtonRow from '@/components/ButtonRow'
 import PdfPreview from '@/components/PdfPreview'
 import Screen from '@/components/Screen'
 import { useAction } from '@/hooks/useAction'
 import { useFileUri } from '@/hooks/useFileUri'
+import type { SigningParamList } from '@/navigation/signingScreens'
 import type { ScreenProps } from '@/navigation/types'
 import { fetchContractContent, fetchSaleNotice } from '@/services/contractService'
 import type { ContractContent } from '@/services/contractTypes'
 import { setStepDone } from '@/stores/afterSale'
+import { useIsOnline } from '@/stores/connectivity'
 import { printContent, saveContent } from '@/stores/contractDocuments'
+import { waitForPendingEdits } from '@/stores/contracts'
 import { findDocumentBySource, sharePdf, useDocuments } from '@/stores/documents'
 import { showToast } from '@/utils/toast'
 
@@ -19,15 +23,26 @@ const STEP_BY_NOTICE = {
   insurer: 'notifyInsurer',
 } as const
 
+const fetchPreviewContent = async (
+  params: SigningParamList['ContractPreview'],
+): Promise<ContractContent> => {
+  if ('notice' in params) {
+    return fetchSaleNotice(params.contractId, params.notice)
+  }
+  // A draft can be signed in ink, so it must hold the user's last keystrokes. Offline, the fetch fails.
+  if (useIsOnline.getState()) {
+    await waitForPendingEdits(params.contractId)
+  }
+  return fetchContractContent(params.contractId, params.stage, params.version)
+}
+
 const ContractPreviewScreen = ({ route: { params } }: ScreenProps<'ContractPreview'>) => {
   const { t } = useTranslation()
   const documents = useDocuments()
   const [content, setContent] = useState<ContractContent>()
   const file = useFileUri(
     useCallback(async () => {
-      const fetchedContent = await ('notice' in params
-        ? fetchSaleNotice(params.contractId, params.notice)
-        : fetchContractContent(params.contractId, params.stage, params.version))
+      const fetchedContent = await fetchPreviewContent(params)
       setContent(fetchedContent)
       return printContent(fetchedContent)
     }, [params]),
@@ -65,7 +80,20 @@ const ContractPreviewScreen = ({ route: { params } }: ScreenProps<'ContractPrevi
   }
 
   return (
-    <Screen title={t('signing.preview.title')} isScrollable={false} footer={renderFooter()}>
+    <Screen
+      title={t(
+        'notice' in params ? 'signing.preview.noticeTitle' : `signing.stages.${params.stage}`,
+      )}
+      isScrollable={false}
+      toolbar={
+        'notice' in params && (
+          <AppText variant="caption" isSecondary maxFontSizeMultiplier={1.4}>
+            {t(`signing.preview.instructions.${params.notice}`)}
+          </AppText>
+        )
+      }
+      footer={renderFooter()}
+    >
       <PdfPreview file={file} />
     </Screen>
   )

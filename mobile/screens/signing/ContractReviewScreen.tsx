@@ -1,17 +1,17 @@
 import { useFocusEffect } from '@react-navigation/native'
-import { useCallback } from 'react'
+import { useCallback, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import Banner from '@/components/Banner'
-import Button from '@/components/Button'
 import LoadingState from '@/components/LoadingState'
 import Screen from '@/components/Screen'
 import { useLiveContract } from '@/hooks/useLiveContract'
 import type { ScreenProps } from '@/navigation/types'
+import ChangesSheet from '@/screens/signing/ChangesSheet'
 import ReviewContent from '@/screens/signing/ReviewContent'
-import { findMissingOwnField, listUnsignedRoles } from '@/screens/signing/signingRules'
+import ReviewFooter from '@/screens/signing/ReviewFooter'
 import { useContentChanges } from '@/screens/signing/useContentChanges'
 import { useContractContent } from '@/screens/signing/useContractContent'
+import type { ContractRole } from '@/services/contractTypes'
 import { useContract } from '@/stores/contracts'
 import { playHaptic } from '@/utils/haptics'
 
@@ -22,9 +22,9 @@ const ContractReviewScreen = ({ navigation, route }: ScreenProps<'ContractReview
   const contract = useContract(contractId)
   const [content, refreshState] = useContractContent(contractId, stage)
   const { changes, markAsReviewed } = useContentChanges(contractId, stage, content)
-  const changeCount = changes.previousTextByKey.size + changes.removedBlocks.length
+  const [isSheetOpen, setIsSheetOpen] = useState(false)
   const isSignedByBoth = contract?.lockedStages.includes(stage) ?? false
-  const isOpenForSigning = contract?.activeStage === stage && !contract.hasDeletedParty
+  const isOpenForSigning = contract?.activeStage === stage
 
   useFocusEffect(
     useCallback(() => {
@@ -44,71 +44,50 @@ const ContractReviewScreen = ({ navigation, route }: ScreenProps<'ContractReview
     }, [navigation, contractId, isSignedByBoth, isOpenForSigning]),
   )
 
-  const renderAction = () => {
-    if (!contract || !content) {
-      return null
-    }
-    const fieldKey = findMissingOwnField(contract)
-    if (fieldKey) {
-      return (
-        <Button
-          label={t('signing.review.completeFields')}
-          onPress={() => navigation.popTo('ContractEditor', { contractId, fieldKey })}
-        />
-      )
-    }
-    const [role] = listUnsignedRoles(contract, stage)
-    if (!role) {
-      return <Banner tone="ok" icon="check-circle-outline" message={t('signing.review.waiting')} />
-    }
-    const openSignaturePad = (): void => {
-      markAsReviewed()
-      navigation.navigate('SignaturePad', {
-        contractId,
-        stage,
-        role,
-        contentHash: content.contentHash,
-      })
-    }
+  const title = t(`signing.review.titles.${stage}`)
+  if (!contract || !content) {
     return (
-      <Button
-        icon="draw-pen"
-        label={t(`signing.review.signAs.${role}`)}
-        onPress={openSignaturePad}
-      />
+      <Screen title={title}>
+        <LoadingState refreshState={refreshState} />
+      </Screen>
     )
   }
 
+  const openSignaturePad = (role: ContractRole): void => {
+    markAsReviewed()
+    const { contentHash } = content
+    navigation.navigate('SignaturePad', { contractId, stage, role, contentHash })
+  }
+
   return (
-    <Screen
-      title={t('signing.review.title')}
-      actions={[
-        {
-          icon: 'file-eye-outline',
-          label: t('signing.review.showPdf'),
-          onPress: () => navigation.navigate('ContractPreview', { contractId, stage }),
-        },
-      ]}
-      footer={
-        content && (
-          <>
-            {changeCount > 0 && (
-              <Banner
-                icon="pencil-outline"
-                message={t('signing.review.changeCount', { count: changeCount })}
-              />
-            )}
-            {renderAction()}
-          </>
-        )
-      }
-    >
-      {content ? (
+    <>
+      <Screen
+        title={title}
+        actions={[
+          {
+            icon: 'file-eye-outline',
+            label: t('signing.review.showPdf'),
+            onPress: () => navigation.navigate('ContractPreview', { contractId, stage }),
+          },
+        ]}
+        footer={
+          <ReviewFooter
+            contract={contract}
+            changeCount={changes.previousTextByKey.size + changes.removedBlocks.length}
+            onShowChanges={() => setIsSheetOpen(true)}
+            onCompleteField={(fieldKey) =>
+              navigation.popTo('ContractEditor', { contractId, fieldKey })
+            }
+            onSign={openSignaturePad}
+          />
+        }
+      >
         <ReviewContent content={content} changes={changes} />
-      ) : (
-        <LoadingState refreshState={refreshState} />
+      </Screen>
+      {isSheetOpen && (
+        <ChangesSheet content={content} changes={changes} onDismiss={() => setIsSheetOpen(false)} />
       )}
-    </Screen>
+    </>
   )
 }
 

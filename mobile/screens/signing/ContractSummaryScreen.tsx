@@ -1,22 +1,21 @@
 import { useCallback } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import AppText from '@/components/AppText'
 import Banner from '@/components/Banner'
-import Button from '@/components/Button'
 import Card from '@/components/Card'
 import ListRow from '@/components/ListRow'
-import LoadingState from '@/components/LoadingState'
+import MissingRecordScreen from '@/components/MissingRecordScreen'
 import Screen from '@/components/Screen'
 import SectionHeading from '@/components/SectionHeading'
 import { useLiveContract } from '@/hooks/useLiveContract'
 import { useRefresh } from '@/hooks/useRefresh'
 import type { ScreenProps } from '@/navigation/types'
 import DealCard from '@/screens/signing/DealCard'
+import HandoverCard from '@/screens/signing/HandoverCard'
 import NextSteps from '@/screens/signing/NextSteps'
 import SignedPdfButton from '@/screens/signing/SignedPdfButton'
-import { findMissingOwnField } from '@/screens/signing/signingRules'
-import { refreshContract, useContract } from '@/stores/contracts'
+import { findSignedVersion, isHandoverOutstanding } from '@/utils/contracts'
+import { refreshContract, useContract, useIsContractGone } from '@/stores/contracts'
 import { refreshDocuments } from '@/stores/documents'
 import { refreshTransfers } from '@/stores/transfers'
 import { vehicles } from '@/stores/vehicles'
@@ -26,6 +25,7 @@ const ContractSummaryScreen = ({ navigation, route }: ScreenProps<'ContractSumma
   const { contractId } = route.params
   useLiveContract(contractId)
   const contract = useContract(contractId)
+  const isGone = useIsContractGone(contractId)
   const refreshState = useRefresh(
     useCallback(
       () =>
@@ -38,23 +38,21 @@ const ContractSummaryScreen = ({ navigation, route }: ScreenProps<'ContractSumma
       [contractId],
     ),
   )
-  const purchaseVersion = contract?.signedVersions.findLast(({ stage }) => stage === 'purchase')
-  const handoverVersion = contract?.signedVersions.find(({ stage }) => stage === 'handover')
+  const purchaseVersion = contract && findSignedVersion(contract, 'purchase')
 
   if (!contract?.soldVehicle || !purchaseVersion) {
     return (
-      <Screen title={t('contract.title')}>
-        <LoadingState refreshState={refreshState} />
-      </Screen>
+      <MissingRecordScreen
+        title={t('contract.title')}
+        record="contract"
+        refreshState={isGone ? undefined : refreshState}
+      />
     )
   }
 
-  const openEditor = (): void => navigation.navigate('ContractEditor', { contractId })
-  const openHandover = (): void =>
-    navigation.navigate('ContractEditor', {
-      contractId,
-      fieldKey: findMissingOwnField(contract) ?? 'handover.handedOverAt',
-    })
+  const handoverVersion = findSignedVersion(contract, 'handover')
+  const openEditor = (): void =>
+    navigation.navigate('ContractEditor', { contractId }, { pop: true })
 
   return (
     <Screen
@@ -67,6 +65,9 @@ const ContractSummaryScreen = ({ navigation, route }: ScreenProps<'ContractSumma
         />
       }
     >
+      {contract.hasDeletedParty && (
+        <Banner icon="account-off-outline" message={t('contract.notices.partyDeleted')} />
+      )}
       {contract.isAmending ? (
         <Banner
           icon="pencil-outline"
@@ -84,29 +85,7 @@ const ContractSummaryScreen = ({ navigation, route }: ScreenProps<'ContractSumma
           signedVersion={purchaseVersion}
         />
       )}
-      {contract.activeStage === 'handover' && (
-        <Card>
-          <AppText role="heading" variant="subtitle">
-            {t('signing.summary.handoverTitle')}
-          </AppText>
-          <AppText isSecondary>{t('signing.summary.handoverMessage')}</AppText>
-          {!contract.hasDeletedParty && (
-            <Button
-              variant="outline"
-              icon="car-key"
-              label={t('signing.summary.startHandover')}
-              onPress={openHandover}
-            />
-          )}
-          <Button
-            variant="text"
-            label={t('signing.summary.printHandover')}
-            onPress={() =>
-              navigation.navigate('ContractPreview', { contractId, stage: 'handover' })
-            }
-          />
-        </Card>
-      )}
+      {isHandoverOutstanding(contract) && <HandoverCard contract={contract} />}
       <NextSteps contract={contract} soldVehicle={contract.soldVehicle} />
       <SectionHeading title={t('signing.summary.details')} />
       <Card isDivided>

@@ -5,8 +5,10 @@ import AppText from '@/components/AppText'
 import Card from '@/components/Card'
 import Icon from '@/components/Icon'
 import { createThemedStyles } from '@/hooks/useTheme'
+import AmountRows from '@/screens/contract/AmountRows'
 import type { Contract } from '@/services/contractTypes'
-import { formatAmount, formatDate } from '@/utils/format'
+import { isHandoverOutstanding } from '@/utils/contracts'
+import { formatDate } from '@/utils/format'
 
 interface DealCardProps {
   contract: Contract
@@ -16,8 +18,7 @@ const DealCard = ({ contract }: DealCardProps) => {
   const { t } = useTranslation()
   const styles = useStyles()
   const { vehicleTitle, ownRole, counterpartyName, signedAt } = contract
-  const showsBalance = Boolean(contract.depositCents) && contract.activeStage === 'handover'
-  const amounts = showsBalance ? (['price', 'deposit', 'balance'] as const) : (['price'] as const)
+  const includesBalance = Boolean(contract.depositCents) && isHandoverOutstanding(contract)
 
   return (
     <Card isDivided>
@@ -25,7 +26,7 @@ const DealCard = ({ contract }: DealCardProps) => {
         <View style={styles.badge}>
           <Icon name="handshake-outline" tone="ok" size={36} />
         </View>
-        <AppText role="heading" variant="title">
+        <AppText role="heading" variant="title" style={styles.centered}>
           {t('signing.summary.completed')}
         </AppText>
         {signedAt && (
@@ -38,15 +39,10 @@ const DealCard = ({ contract }: DealCardProps) => {
         <View>
           <AppText variant="subtitle">{vehicleTitle}</AppText>
           <AppText variant="caption" isSecondary>
-            {t(`signing.summary.counterparty.${ownRole}`, { name: counterpartyName })}
+            {t(`contract.card.withCounterparty.${ownRole}`, { name: counterpartyName })}
           </AppText>
         </View>
-        {amounts.map((name) => (
-          <View key={name} style={styles.amount}>
-            <AppText isSecondary>{t(`signing.summary.${name}`)}</AppText>
-            <AppText variant="bodyStrong">{formatAmount(contract[`${name}Cents`] ?? 0)}</AppText>
-          </View>
-        ))}
+        <AmountRows amounts={contract} includesBalance={includesBalance} />
       </View>
     </Card>
   )
@@ -65,12 +61,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   centered: { textAlign: 'center' },
   details: { gap: 8, padding: 16 },
-  amount: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: 12,
-  },
 }))
 
 export default DealCard

@@ -21,28 +21,29 @@ const ReviewBlock = ({ block, previousText, summary }: ReviewBlockProps) => {
 
   return (
     <View style={[styles.block, isChanged && styles.changed]}>
-      {block.label ? (
-        <AppText variant="caption" isSecondary accessibilityLanguage="de">
-          {block.label}
-        </AppText>
-      ) : null}
-      {block.text ? (
-        <AppText variant={block.kind === 'row' ? 'bodyStrong' : 'body'} accessibilityLanguage="de">
-          {block.text}
-        </AppText>
-      ) : (
-        <AppText isSecondary>{t('signing.review.blank')}</AppText>
-      )}
+      {/* A screen reader reads label and value as one item. */}
+      <View accessible accessibilityLanguage={block.text ? 'de' : undefined} style={styles.block}>
+        {block.label ? (
+          <AppText variant="caption" isSecondary>
+            {block.label}
+          </AppText>
+        ) : null}
+        {block.text ? (
+          <AppText variant={block.kind === 'row' ? 'bodyStrong' : 'body'}>{block.text}</AppText>
+        ) : (
+          <AppText isSecondary>{t('signing.review.blank')}</AppText>
+        )}
+      </View>
       {isChanged && (
         <AppText variant="captionStrong" tone="notice">
           {joinDetails(
-            t('signing.review.changed'),
+            t(previousText ? 'signing.review.changed' : 'signing.review.added'),
             previousText && t('signing.review.previousText', { text: previousText }),
           )}
         </AppText>
       )}
       {summary ? (
-        <View style={styles.summary}>
+        <View accessible style={styles.summary}>
           <AppText variant="pill" tone="buyer">
             {t('signing.review.summary')}
           </AppText>

@@ -20,7 +20,7 @@ const ReviewContent = ({ content, changes }: ReviewContentProps) => {
 
   const renderCard = (heading: string, blocks: Schemas['ContentBlock'][]) => (
     <Card key={heading}>
-      <AppText role="heading" variant="subtitle">
+      <AppText role="heading" variant="subtitle" accessibilityLanguage="de">
         {heading}
       </AppText>
       {blocks.map((block) => (
@@ -36,7 +36,7 @@ const ReviewContent = ({ content, changes }: ReviewContentProps) => {
 
   return (
     <>
-      <AppText role="heading" variant="title">
+      <AppText role="heading" variant="title" accessibilityLanguage="de">
         {content.title}
       </AppText>
       <AppText isSecondary>{t('signing.review.introduction')}</AppText>

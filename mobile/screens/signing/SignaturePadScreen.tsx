@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { ScrollView, StyleSheet } from 'react-native'
 
 import AppText from '@/components/AppText'
 import Banner from '@/components/Banner'
@@ -9,13 +10,13 @@ import { useAction } from '@/hooks/useAction'
 import { useLiveContract } from '@/hooks/useLiveContract'
 import type { ScreenProps } from '@/navigation/types'
 import SignatureCanvas from '@/screens/signing/SignatureCanvas'
-import { findSigningBlocker } from '@/screens/signing/signingRules'
+import { findSigningBlocker } from '@/utils/contracts'
 import { useContractContent } from '@/screens/signing/useContractContent'
 import { ApiError } from '@/services/ApiError'
 import { signContract } from '@/services/contractService'
 import { useIsOnline } from '@/stores/connectivity'
 import { storeContract, useContract, useHasPendingEdits } from '@/stores/contracts'
-import { joinDetails } from '@/utils/format'
+import { formatShortAmount, joinDetails } from '@/utils/format'
 import { playHaptic } from '@/utils/haptics'
 import { isMoreThanDot } from '@/utils/signature'
 import type { Stroke } from '@/utils/signature'
@@ -31,15 +32,22 @@ const SignaturePadScreen = ({ navigation, route }: ScreenProps<'SignaturePad'>) 
   const hasPendingEdits = useHasPendingEdits(contractId)
   const [strokes, setStrokes] = useState<Stroke[]>([])
   const blocker = contract && findSigningBlocker(contract, { isOnline, hasPendingEdits })
+  const isWithdrawn = !contract || contract.status === 'cancelled'
   const hasContentChanged = content !== undefined && content.contentHash !== contentHash
   const signerName = content?.parties.find((party) => party.role === role)?.name
+  const warnings = content?.warnings ?? []
+  const price = contract?.priceCents ? formatShortAmount(contract.priceCents) : null
+  const subject = joinDetails(t(`signing.stages.${stage}`), price, contract?.vehicleTitle)
 
   useEffect(() => {
-    if (hasContentChanged) {
+    if (isWithdrawn) {
+      // The editor explains the cancellation or the removal.
+      navigation.popTo('ContractEditor', { contractId })
+    } else if (hasContentChanged) {
       showErrorToast(t('signing.pad.contentChanged'))
       navigation.popTo('ContractReview', { contractId, stage })
     }
-  }, [hasContentChanged, navigation, contractId, stage, t])
+  }, [isWithdrawn, hasContentChanged, navigation, contractId, stage, t])
 
   const confirmSignature = useAction(
     async () => {
@@ -60,15 +68,10 @@ const SignaturePadScreen = ({ navigation, route }: ScreenProps<'SignaturePad'>) 
     <Screen
       title={t('signing.pad.title')}
       isScrollable={false}
-      banner={
-        blocker ? <Banner isFullWidth message={t(`signing.pad.blockers.${blocker}`)} /> : null
-      }
+      banner={null}
       footer={
         <>
-          {content?.warnings.map((warning) => (
-            <Banner key={warning} icon="alert-outline" message={warning} />
-          ))}
-          <AppText variant="caption" isSecondary>
+          <AppText variant="caption" isSecondary maxFontSizeMultiplier={1.4}>
             {t(`signing.pad.consent.${stage}`)}
           </AppText>
           <ButtonRow
@@ -88,12 +91,27 @@ const SignaturePadScreen = ({ navigation, route }: ScreenProps<'SignaturePad'>) 
       }
     >
       <SignatureCanvas
+        subject={subject}
         signerName={joinDetails(t(`contract.roles.${role}`), signerName)}
         strokes={strokes}
         onChange={setStrokes}
       />
+      {/* The notices scroll once the canvas is down to its minimum height. */}
+      {(blocker || warnings.length > 0) && (
+        <ScrollView style={styles.notices} contentContainerStyle={styles.noticeList}>
+          {blocker && <Banner message={t(`signing.pad.blockers.${blocker}`)} />}
+          {warnings.map((warning) => (
+            <Banner key={warning} icon="alert-outline" message={warning} />
+          ))}
+        </ScrollView>
+      )}
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({
+  notices: { flexGrow: 0, flexShrink: 1 },
+  noticeList: { gap: 8, paddingHorizontal: 24, paddingBottom: 16 },
+})
 
 export default SignaturePadScreen

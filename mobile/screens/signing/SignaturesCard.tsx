@@ -26,14 +26,19 @@ const SignaturesCard = ({ signatures }: SignaturesCardProps) => {
           tone={strokes ? 'ok' : 'neutral'}
           title={joinDetails(t(`contract.roles.${role}`), name)}
           subtitle={signedAtText ?? t('signing.review.unsigned')}
-          trailing={
-            strokes && (
-              <Svg width={72} height={44} viewBox={buildViewBox(strokes)}>
-                <SignaturePath strokes={strokes} color={colors.text} />
-              </Svg>
-            )
-          }
-        />
+        >
+          {strokes && (
+            <Svg
+              aria-hidden
+              width="100%"
+              height={44}
+              viewBox={buildViewBox(strokes)}
+              preserveAspectRatio="xMinYMid meet"
+            >
+              <SignaturePath strokes={strokes} color={colors.text} />
+            </Svg>
+          )}
+        </ListRow>
       ))}
     </Card>
   )

@@ -59,7 +59,10 @@ const SigningRecordScreen = ({ navigation, route }: ScreenProps<'SigningRecord'>
             onPress={() => navigation.navigate('ContractPreview', { contractId, stage, version })}
           >
             <AppText variant="caption" isSecondary>
-              {t('signing.record.hash')}: {formatHash(contentHash)}
+              {t('signing.record.hash')}
+            </AppText>
+            <AppText variant="caption" maxFontSizeMultiplier={1.4}>
+              {formatHash(contentHash)}
             </AppText>
           </ListRow>
         ))}
@@ -79,7 +82,8 @@ const SigningRecordScreen = ({ navigation, route }: ScreenProps<'SigningRecord'>
           >
             {kind !== 'completed' && (
               <AppText variant="caption" isSecondary>
-                {joinDetails(t(`contract.roles.${role}`), name, accountEmail)}
+                {joinDetails(t(`contract.roles.${role}`), name)}
+                {accountEmail && `\n${accountEmail}`}
               </AppText>
             )}
           </ListRow>

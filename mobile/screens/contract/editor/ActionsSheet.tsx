@@ -15,8 +15,13 @@ const MENU_ACTIONS = [
   { action: 'delete', icon: 'trash-can-outline' },
 ] as const
 
+/** Omits `cancel` for a draft that nobody else has seen, which can simply be deleted. */
 export const listMenuActions = (allowedActions: Schemas['ContractAction'][]) =>
-  MENU_ACTIONS.filter(({ action }) => allowedActions.includes(action))
+  MENU_ACTIONS.filter(
+    ({ action }) =>
+      allowedActions.includes(action) &&
+      !(action === 'cancel' && allowedActions.includes('delete')),
+  )
 
 interface ActionsSheetProps {
   allowedActions: Schemas['ContractAction'][]

@@ -29,6 +29,7 @@ import SuggestionsBanner from '@/screens/contract/editor/SuggestionsBanner'
 import type { Contract, ContractCatalogue, ContractSection } from '@/services/contractTypes'
 import { reportFocusedField } from '@/stores/contractConnection'
 import { getContract, useContractSelector } from '@/stores/contracts'
+import { findMissingOwnField } from '@/utils/contracts'
 
 // Keeps the previous field or the section's heading in view above a revealed field.
 const SCROLL_MARGIN = 72
@@ -45,9 +46,7 @@ const findInitialSection = ({
 }: ContractEditorProps): ContractSection | undefined => {
   const contract = getContract(params.contractId)
   const firstMissingKey =
-    contract?.activeStage === 'purchase'
-      ? contract.missingFieldKeys.find((key) => contract.editableFieldKeys.includes(key))
-      : undefined
+    contract?.activeStage === 'purchase' ? findMissingOwnField(contract) : undefined
   return catalogue.fields.find(({ key }) => key === (params.fieldKey ?? firstMissingKey))?.section
 }
 
@@ -62,7 +61,8 @@ const ContractEditor = ({ params, catalogue }: ContractEditorProps) => {
   const { contractId } = params
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null)
   const contentRef = useRef<ViewInstance>(null)
-  const allowedActions = useContractSelector(contractId, (c) => c.allowedActions) ?? []
+  const allowedActions =
+    useContractSelector(contractId, (contract) => contract.allowedActions) ?? []
   const [store] = useState(() => createEditorStore(findInitialSection({ params, catalogue })))
   const [sheet, setSheet] = useState<'invite' | 'actions' | null>(
     isAwaitingInvite(getContract(contractId)) ? 'invite' : null,
@@ -92,13 +92,14 @@ const ContractEditor = ({ params, catalogue }: ContractEditorProps) => {
   // A choice has no blur event, and the room stays joined under the next screen.
   useFocusEffect(useCallback(() => () => reportFocusedField(contractId, null), [contractId]))
 
+  const openInviteSheet = (): void => setSheet('invite')
   const closeSheet = useCallback(() => setSheet(null), [])
 
   const contractAction = useAction(async (action: ConfirmedAction) => {
     closeSheet()
     const isPerformed = await confirmContractAction(contractId, action)
     if (isPerformed && action === 'switchToLive') {
-      setSheet('invite')
+      openInviteSheet()
     } else if (isPerformed && action === 'delete') {
       navigation.goBack()
     }
@@ -107,10 +108,10 @@ const ContractEditor = ({ params, catalogue }: ContractEditorProps) => {
   const headerActions: IconButtonProps[] = []
   if (allowedActions.includes('removeGuest')) {
     const label = t('contract.invite.guestTitle')
-    headerActions.push({ icon: 'account-check', label, onPress: () => setSheet('invite') })
+    headerActions.push({ icon: 'account-check', label, onPress: openInviteSheet })
   } else if (allowedActions.includes('invite')) {
     const label = t('contract.invite.title')
-    headerActions.push({ icon: 'account-plus', label, onPress: () => setSheet('invite') })
+    headerActions.push({ icon: 'account-plus', label, onPress: openInviteSheet })
   }
   if (listMenuActions(allowedActions).length > 0) {
     headerActions.push({
@@ -128,8 +129,10 @@ const ContractEditor = ({ params, catalogue }: ContractEditorProps) => {
         actions={headerActions}
         scrollRef={scrollRef}
         banner={<LiveBanners />}
-        toolbar={<PresenceBar onInvite={() => setSheet('invite')} />}
-        footer={<EditorFooter onDelete={() => contractAction.run('delete')} />}
+        toolbar={<PresenceBar onInvite={openInviteSheet} />}
+        footer={
+          <EditorFooter onInvite={openInviteSheet} onDelete={() => contractAction.run('delete')} />
+        }
       >
         <View ref={contentRef} collapsable={false} style={styles.content}>
           <StatusBanners onAction={contractAction.run} />

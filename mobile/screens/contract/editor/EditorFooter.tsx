@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { Keyboard, StyleSheet, View } from 'react-native'
 
 import Button from '@/components/Button'
 import type { ButtonProps } from '@/components/Button'
@@ -10,20 +10,19 @@ import {
   useEditor,
   useEditorState,
 } from '@/screens/contract/editor/editorContext'
+import PreviewButton from '@/screens/contract/editor/PreviewButton'
 import { useMissingFields } from '@/screens/contract/editor/useMissingFields'
 import { useContractSelector } from '@/stores/contracts'
-
-// Below this width, the preview button's icon would push the primary label onto three lines.
-const PREVIEW_ICON_MIN_WIDTH = 360
+import { findNextSignerRole, getOppositeRole } from '@/utils/contracts'
 
 interface EditorFooterProps {
+  onInvite: () => void
   onDelete: () => void
 }
 
-const EditorFooter = ({ onDelete }: EditorFooterProps) => {
+const EditorFooter = ({ onInvite, onDelete }: EditorFooterProps) => {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const { width } = useWindowDimensions()
   const editor = useEditor()
   const { contractId } = editor
   const missingFields = useMissingFields()
@@ -32,9 +31,8 @@ const EditorFooter = ({ onDelete }: EditorFooterProps) => {
     isCancelled: contract.status === 'cancelled',
     activeStage: contract.activeStage,
     editableFieldKeys: contract.editableFieldKeys,
-    hasSigned: contract.editableRoles.every((role) =>
-      contract.signatures.some((s) => s.role === role && s.stage === contract.activeStage),
-    ),
+    hasSigned: !findNextSignerRole(contract),
+    roleToInvite: contract.allowedActions.includes('invite') && getOppositeRole(contract.ownRole),
   }))
   if (!state) {
     return null
@@ -66,6 +64,9 @@ const EditorFooter = ({ onDelete }: EditorFooterProps) => {
           revealField(editor, findFollowingField(editor, ownMissingKeys)?.key ?? firstMissingKey),
       }
     }
+    if (state.roleToInvite) {
+      return { label: t(`contract.presence.invite.${state.roleToInvite}`), onPress: onInvite }
+    }
     if (stageToSign) {
       return {
         label: t(state.hasSigned ? 'contract.footer.signatures' : 'contract.footer.review'),
@@ -81,13 +82,7 @@ const EditorFooter = ({ onDelete }: EditorFooterProps) => {
   // One row at every label length, because the footer stays above the keyboard.
   return (
     <View style={styles.row}>
-      <Button
-        variant="outline"
-        icon={width >= PREVIEW_ICON_MIN_WIDTH ? 'file-eye-outline' : undefined}
-        label={t('contract.footer.preview')}
-        onPress={() => openStageScreen('ContractPreview')}
-        style={styles.secondary}
-      />
+      <PreviewButton onPress={() => openStageScreen('ContractPreview')} />
       <Button style={styles.primary} {...getPrimaryAction()} />
     </View>
   )
@@ -95,7 +90,6 @@ const EditorFooter = ({ onDelete }: EditorFooterProps) => {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 12 },
-  secondary: { maxWidth: '45%', paddingHorizontal: 12 },
   primary: { flex: 1, paddingHorizontal: 6, paddingVertical: 4 },
 })
 

@@ -1,41 +1,25 @@
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import AppText from '@/components/AppText'
 import { layout } from '@/config/theme'
 import { createThemedStyles } from '@/hooks/useTheme'
+import AmountRows from '@/screens/contract/AmountRows'
 import { useEditor } from '@/screens/contract/editor/editorContext'
 import { useContractSelector } from '@/stores/contracts'
-import { formatAmount } from '@/utils/format'
-
-const ROWS = ['priceCents', 'depositCents', 'balanceCents'] as const
 
 /** Price, deposit and balance, shown once there is a deposit. */
 const PaymentBreakdown = () => {
-  const { t } = useTranslation()
   const styles = useStyles()
   const amounts = useContractSelector(
     useEditor().contractId,
-    ({ priceCents, depositCents, balanceCents }) =>
-      priceCents !== null && depositCents && balanceCents !== null
-        ? { priceCents, depositCents, balanceCents }
-        : null,
+    ({ priceCents, depositCents, balanceCents }) => ({ priceCents, depositCents, balanceCents }),
   )
-  if (!amounts) {
+  if (!amounts?.depositCents || amounts.balanceCents === null) {
     return null
   }
 
   return (
     <View style={styles.breakdown}>
-      {ROWS.map((name) => {
-        const variant = name === 'balanceCents' ? 'bodyStrong' : 'body'
-        return (
-          <View key={name} accessible style={styles.row}>
-            <AppText variant={variant}>{t(`contract.breakdown.${name}`)}</AppText>
-            <AppText variant={variant}>{formatAmount(amounts[name])}</AppText>
-          </View>
-        )
-      })}
+      <AmountRows amounts={amounts} includesBalance />
     </View>
   )
 }
@@ -47,7 +31,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: layout.radius,
     backgroundColor: colors.tones.neutral.fill,
   },
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 12 },
 }))
 
 export default PaymentBreakdown

@@ -8,6 +8,7 @@ import ProgressPie from '@/screens/contract/editor/ProgressPie'
 import { useMissingFields } from '@/screens/contract/editor/useMissingFields'
 import type { Contract, ContractFieldKey, ContractSection } from '@/services/contractTypes'
 import { useContractSelector } from '@/stores/contracts'
+import { isHandoverOutstanding } from '@/utils/contracts'
 import { formatShortAmount } from '@/utils/format'
 
 const TITLE_KEYS_BY_SECTION: Partial<Record<ContractSection, ContractFieldKey[]>> = {
@@ -41,7 +42,7 @@ const SectionHeader = ({ section, isOpen, onPress }: SectionHeaderProps) => {
     isDeferred:
       section === 'handover' &&
       contract.activeStage === 'purchase' &&
-      contract.fields['agreements.handoverTiming']?.value === 'later',
+      isHandoverOutstanding(contract),
   }))
   if (!state) {
     return null
@@ -49,25 +50,28 @@ const SectionHeader = ({ section, isOpen, onPress }: SectionHeaderProps) => {
 
   const { requiredCount = 0, completedCount = 0, isDeferred } = state
   // The missing fields cover only the stage that is signed next.
-  const count =
+  const missingCount =
     state.hasActiveStage && !isDeferred ? missingFields.length : requiredCount - completedCount
   const missingRoles = [...new Set(missingFields.map(({ role }) => role))]
   const soleRole = missingRoles.length === 1 ? missingRoles[0] : undefined
 
   const getStatus = (): string => {
-    if (count === 0) {
+    if (missingCount === 0) {
       return state.summary || t('contract.section.complete')
+    }
+    if (!state.hasActiveStage) {
+      return t('contract.section.incomplete')
     }
     if (isDeferred) {
       return t('contract.section.deferred')
     }
     return soleRole && !state.editableRoles.includes(soleRole)
-      ? t(`contract.section.missingFrom.${soleRole}`, { count })
-      : t('contract.section.missing', { count })
+      ? t(`contract.section.missingFrom.${soleRole}`, { count: missingCount })
+      : t('contract.section.missing', { count: missingCount })
   }
 
   const renderProgress = () => {
-    if (count === 0) {
+    if (missingCount === 0) {
       return <Icon name="check-circle" tone="ok" size={26} />
     }
     if (isDeferred) {
@@ -75,7 +79,7 @@ const SectionHeader = ({ section, isOpen, onPress }: SectionHeaderProps) => {
     }
     return (
       <ProgressPie
-        progress={1 - count / Math.max(requiredCount, count)}
+        progress={1 - missingCount / Math.max(requiredCount, missingCount)}
         tone={soleRole ?? 'neutral'}
       />
     )

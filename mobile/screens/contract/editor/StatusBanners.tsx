@@ -4,6 +4,7 @@ import Banner from '@/components/Banner'
 import type { ConfirmedAction } from '@/screens/contract/contractActions'
 import { useEditor } from '@/screens/contract/editor/editorContext'
 import { useContractSelector } from '@/stores/contracts'
+import { findSignerRole } from '@/utils/contracts'
 
 interface StatusBannersProps {
   onAction: (action: ConfirmedAction) => void
@@ -19,7 +20,7 @@ const StatusBanners = ({ onAction }: StatusBannersProps) => {
     hasDeletedParty: contract.hasDeletedParty,
     allowedActions: contract.allowedActions,
     activeStage: contract.activeStage,
-    signerRole: contract.signatures.find(({ stage }) => stage === contract.activeStage)?.role,
+    signerRole: findSignerRole(contract),
   }))
   if (!state) {
     return null

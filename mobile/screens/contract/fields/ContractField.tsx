@@ -89,7 +89,7 @@ const VisibleField = ({
         hint={(isReadingCurrent && state.reading) || hint || undefined}
         highlight={isCounterpartyHere ? field.role : ownHighlight}
         isReadOnly={!isEditable && !canUnlock}
-        trailing={<RoleBadge field={field} />}
+        trailing={<RoleBadge field={field} hasValue={value !== ''} />}
         textProps={{ ...getInputProps(field, state.isOwnParty), ...textProps }}
         onChange={changeValue}
         onUnlock={canUnlock ? () => amend.run() : undefined}

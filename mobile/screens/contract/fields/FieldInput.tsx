@@ -1,9 +1,11 @@
 import { parseISO } from 'date-fns'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
+import AppText from '@/components/AppText'
 import ChoiceGroup from '@/components/ChoiceGroup'
 import DateField from '@/components/DateField'
+import FieldFrame from '@/components/FieldFrame'
 import type { FieldFrameProps } from '@/components/FieldFrame'
 import PickerField from '@/components/PickerField'
 import TextField from '@/components/TextField'
@@ -18,6 +20,9 @@ import {
 } from '@/screens/contract/fields/fieldText'
 import TypedDateField from '@/screens/contract/fields/TypedDateField'
 import type { CatalogueField } from '@/services/contractTypes'
+
+// About what one line holds beside the role badge, at the default font scale.
+const LINE_CHARACTER_COUNT = 20
 
 interface FieldInputProps extends FieldFrameProps {
   field: CatalogueField
@@ -79,6 +84,7 @@ const FieldInput = ({
   textProps,
   ...frameProps
 }: FieldInputProps) => {
+  const { fontScale } = useWindowDimensions()
   const { type } = field
 
   if (type === 'choice' || type === 'multiChoice') {
@@ -119,10 +125,26 @@ const FieldInput = ({
       />
     )
   }
+  // A read-only input has no cursor to scroll with, so a long value is shown as wrapping text.
+  if (frameProps.isReadOnly && value.length * fontScale > LINE_CHARACTER_COUNT) {
+    return (
+      <FieldFrame {...frameProps}>
+        <AppText
+          selectable
+          variant="input"
+          aria-label={`${frameProps.label}: ${value}`}
+          style={styles.text}
+        >
+          {value}
+        </AppText>
+      </FieldFrame>
+    )
+  }
   return <TextField {...textProps} {...frameProps} value={value} onChangeText={onChange} />
 }
 
 const styles = StyleSheet.create({
+  text: { flex: 1, padding: 14 },
   ring: { position: 'absolute', inset: -8, borderWidth: 2, borderRadius: layout.radius + 4 },
 })
 

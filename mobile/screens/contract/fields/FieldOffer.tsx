@@ -34,7 +34,9 @@ const FieldOffer = ({ field, onAccept }: FieldOfferProps) => {
   const suggestedValue = useContractSelector(contractId, ({ suggestions, activeStage }) =>
     activeStage === 'purchase' ? suggestions[field.key]?.value : undefined,
   )
-  const repeated = useContractSelector(contractId, (c) => findRepeatedValue(c, field.key))
+  const repeated = useContractSelector(contractId, (contract) =>
+    findRepeatedValue(contract, field.key),
+  )
 
   if (suggestedValue) {
     return (

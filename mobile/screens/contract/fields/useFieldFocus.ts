@@ -64,7 +64,9 @@ export const useFieldFocus = ({ key, type }: CatalogueField, isEditable: boolean
   // Unlike the system's "next", this stops at choices and dates, and opens the next section.
   const revealFollowingField = (): void => {
     const { visibleFieldKeys = [], editableFieldKeys = [] } = getContract(contractId) ?? {}
-    const candidateKeys = editableFieldKeys.filter((k) => visibleFieldKeys.includes(k))
+    const candidateKeys = editableFieldKeys.filter((fieldKey) =>
+      visibleFieldKeys.includes(fieldKey),
+    )
     const followingField = findFollowingField(editor, candidateKeys)
     if (followingField) {
       revealField(editor, followingField.key)
