@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test'
 import de from '../mobile/lang/de'
 import en from '../mobile/lang/en'
 import { getField, openTab, pickDate, pressButton } from './support/actions'
+import { listItems } from './support/api'
 import { buildItems, createCheck, openCheck } from './support/checks'
 import { createContract, fillContract, openSection } from './support/contracts'
 import { expect, test } from './support/fixtures'
@@ -13,8 +14,6 @@ import { postServiceEntry } from './support/serviceBook'
 import { signOnPad } from './support/signing'
 
 const VIN = 'WVWZZZ1KZAW123456'
-
-const listItems = async ({ api }: Phone, path: string) => (await (await api.get(path)).json()).items
 
 const selectAnswer = (page: Page, question: string, answer: string) =>
   page
@@ -28,22 +27,6 @@ const typeInto = async (page: Page, label: string, text: string) => {
 }
 
 const pressRow = (page: Page, title: string) => pressButton(page, new RegExp(`^${title}`))
-
-/** Returns a function that reads how many taps and typed fields `page` has received since. */
-const countInputs = async (page: Page) => {
-  const counts = await page.evaluateHandle(() => {
-    const state = { tapCount: 0, fields: new Set<EventTarget>() }
-    addEventListener('pointerdown', () => state.tapCount++, true)
-    addEventListener('input', ({ target }) => state.fields.add(target), true)
-    return state
-  })
-  return () =>
-    counts.evaluate(({ tapCount, fields }) => ({
-      tapCount,
-      typedFieldCount: [...fields].filter((field) => (field as HTMLInputElement).type !== 'date')
-        .length,
-    }))
-}
 
 /** Starts on the screen for a new contract, and ends with the guest in the editor. */
 const startAndJoin = async (
@@ -141,14 +124,12 @@ test("a sale with a deposit leads from the seller's garage to the buyer's", asyn
   const buyer = await openPhone({ tier: 'free' })
 
   await test.step('Saturday: both sign, with a deposit', async () => {
-    const readInputCounts = await countInputs(seller.page)
     await pressButton(seller.page, /VW Golf/)
     await pressButton(seller.page, de.signing.sellVehicle)
     await startAndJoin(seller.page, de, buyer.page, en)
     await fillBuyerFields(buyer.page)
     await fillSellerFields(seller.page)
     await reviewAndSign(seller.page, 'seller', de)
-    console.log('Seller input from garage to signature:', await readInputCounts())
     await reviewAndSign(buyer.page, 'buyer', en)
 
     await expect(buyer.page.getByText('€11,500.00')).toBeVisible()
@@ -198,7 +179,7 @@ test("a sale with a deposit leads from the seller's garage to the buyer's", asyn
 
     await expect(seller.page.getByText('4 von 4 erledigt')).toBeVisible()
     await expect
-      .poll(() => listItems(seller, '/appointments'))
+      .poll(() => listItems(seller.api, '/appointments'))
       .toMatchObject([{ isReminderEnabled: false }])
   })
 
@@ -211,10 +192,10 @@ test("a sale with a deposit leads from the seller's garage to the buyer's", asyn
     await pressRow(buyer.page, 'Remind me of the next inspection')
 
     await expect(buyer.page.getByText('3 of 3 done')).toBeVisible()
-    expect(await listItems(buyer, '/vehicles')).toMatchObject([{ vin: VIN, mileageKm: 84_350 }])
-    expect(await listItems(buyer, '/service-entries')).toMatchObject([{ costCents: null }])
+    expect(await listItems(buyer.api, '/vehicles')).toMatchObject([{ vin: VIN, mileageKm: 84_350 }])
+    expect(await listItems(buyer.api, '/service-entries')).toMatchObject([{ costCents: null }])
     await expect
-      .poll(() => listItems(buyer, '/appointments'))
+      .poll(() => listItems(buyer.api, '/appointments'))
       .toMatchObject([{ type: 'other' }, { type: 'inspection' }])
   })
 })
@@ -230,7 +211,7 @@ test("a buyer's check becomes the seller's statement only once accepted", async 
   await openCheck(buyer.page, 'VW Golf')
   await pressButton(buyer.page, 'Buy this car')
   await startAndJoin(buyer.page, en, seller.page, de)
-  const [{ id: contractId }] = await listItems(buyer, '/contracts')
+  const [{ id: contractId }] = await listItems(buyer.api, '/contracts')
   const fetchContentText = async () =>
     (await buyer.api.get(`/contracts/${contractId}/content`)).text()
   expect(await fetchContentText()).not.toContain(note)

@@ -1,16 +1,34 @@
 import type { Page } from '@playwright/test'
 
 import type { Schemas } from '../../mobile/services/apiTypes'
-import type { Contract, ContractRole, ContractStage } from '../../mobile/services/contractTypes'
+import type {
+  Contract,
+  ContractRole,
+  ContractStage,
+  FieldValues,
+} from '../../mobile/services/contractTypes'
 import { getField, openTab } from './actions'
 import { postRecord, readJson } from './api'
-import type { Phone } from './fixtures'
+import type { Phone, PhoneOptions } from './fixtures'
 
 type ContractOptions = Partial<Schemas['CreateContractRequest']>
 
 const SAMPLE_STROKES = [
   Array.from({ length: 60 }, (_, index) => [20 + index * 5, 60 + 30 * Math.sin(index / 3)]),
 ]
+
+/** Values for the seller's fields that overflow a line. */
+export const LONG_FIELDS: FieldValues = {
+  'seller.firstName': 'Maximiliane Friederike',
+  'seller.lastName': 'Schwarzenberg-Oberhuber',
+  'seller.street': 'Bürgermeister-Stollreither-Promenade 128a',
+  'vehicle.make': 'Mercedes-Benz',
+  'vehicle.model': 'E 300 de 4MATIC T-Modell Avantgarde Edition',
+  'payment.price': '127.777,77',
+  'agreements.additionalTerms': 'Der Verkäufer sendet das zweite Bordbuch per Post nach.\n'.repeat(
+    30,
+  ),
+}
 
 export const fetchContract = ({ api }: Phone, contractId: string): Promise<Contract> =>
   readJson(api.get(`/contracts/${contractId}`))
@@ -58,6 +76,17 @@ export const openContract = async (page: Page) => {
     .filter({ has: page.getByText(/^(Sale|Purchase|Verkauf|Kauf)( |$)/) })
     .first()
     .click()
+}
+
+/** Returns a selling host and a buying guest who both have the editor open. */
+export const openLiveContract = async (openPhone: (options: PhoneOptions) => Promise<Phone>) => {
+  const host = await openPhone({ tier: 'premium' })
+  const guest = await openPhone({ tier: 'free' })
+  const contractId = await createJoinedContract(host, guest)
+  await openContract(host.page)
+  await openContract(guest.page)
+  await host.page.getByText('is online').waitFor()
+  return { host, guest, contractId }
 }
 
 /** Expands the editor's section with this title, and returns the group of its fields. */

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test'
 
-import { getField, openTab, pressButton } from '../support/actions'
+import { openTab, pressButton } from '../support/actions'
 import {
   createContract,
   createJoinedContract,
@@ -10,52 +10,14 @@ import {
   openSection,
   signContract,
 } from '../support/contracts'
-import { APP_URL } from '../support/environment'
 import { defineTour } from '../support/tour'
 
 const SELLER_NAME = { 'seller.firstName': 'Erika', 'seller.lastName': 'Brandt' }
-
-const pressRow = (page: Page, name: string) => page.getByRole('button', { name }).last().click()
 
 const scrollToSection = async (page: Page, title: string) => {
   const section = await openSection(page, title)
   await section.locator('..').evaluate((card) => card.scrollIntoView())
 }
-
-defineTour('contractStart', async ({ openPhone, capture, texts }) => {
-  const { contract, common } = texts
-  const host = await openPhone({ tier: 'premium' })
-  await openTab(host.page, common.tabs.Tools)
-  await pressRow(host.page, contract.new.title)
-  await host.page.getByRole('radio', { name: contract.new.seller.title }).click()
-  await capture(host.page, 'new')
-
-  await pressButton(host.page, contract.new.start)
-  await pressButton(host.page, common.disclaimer.accept)
-  await host.page.getByRole('img', { name: contract.code.qrCode }).waitFor()
-  await capture(host.page, 'invite')
-
-  await host.page.getByRole('dialog').getByRole('button', { name: common.close }).click()
-  await capture(host.page, 'empty')
-
-  const guest = await openPhone({ tier: 'free', deniedPermissions: ['camera'] })
-  await openTab(guest.page, common.tabs.Tools)
-  await pressRow(guest.page, contract.join.title)
-  await getField(guest.page, contract.join.code).fill('abc def')
-  await pressButton(guest.page, common.disclaimer.accept)
-  await pressButton(guest.page, contract.code.scan)
-  await guest.page.getByRole('alert').waitFor()
-  await capture(guest.page, 'join-refused')
-
-  await guest.page.evaluate(() => localStorage.removeItem('dev/denied/camera'))
-  await pressButton(guest.page, contract.code.scan)
-  await capture(guest.page, 'scanner')
-
-  const stranger = await openPhone()
-  await stranger.page.goto(`${APP_URL}/?link=handschlag://join/ABCDEF`)
-  await stranger.page.getByRole('alertdialog').waitFor()
-  await capture(stranger.page, 'link-sign-in')
-})
 
 defineTour('contractEditor', async ({ openPhone, capture, texts }) => {
   const { contract, contractFields } = texts
@@ -109,7 +71,6 @@ defineTour('contractEditor', async ({ openPhone, capture, texts }) => {
   await capture(page, 'refused')
   await pressButton(page, texts.common.sync.refused_one.replace('{{count}}', '1'))
   await capture(page, 'pending-changes')
-  await pressButton(page, texts.common.back)
 
   await guest.page.getByText(contract.notices.cancelled).scrollIntoViewIfNeeded()
   await capture(guest.page, 'cancelled')
@@ -152,14 +113,14 @@ defineTour('contractStates', async ({ openPhone, capture, texts }) => {
   await guest.api.delete('/account')
   await page.getByText(contract.notices.partyDeleted).scrollIntoViewIfNeeded()
   await capture(page, 'party-deleted')
-  await pressButton(page, common.back)
+  await pressButton(page, contract.footer.summary)
+  await page.getByText(texts.signing.summary.printHandover).scrollIntoViewIfNeeded()
+  await capture(page, 'party-deleted-summary')
 
   await createContract(host, { mode: 'solo', initialFields: { 'vehicle.make': 'Opel' } })
   await page.reload()
   await openTab(page, common.tabs.Tools)
-  await page.getByText('Opel').waitFor()
-  await capture(page, 'cards')
-  await pressRow(page, 'Opel')
+  await pressButton(page, /Opel/)
   await pressButton(page, contract.actions.title)
   await capture(page, 'solo-actions')
 })
