@@ -10,13 +10,13 @@ import {
   openSection,
   signContract,
 } from '../support/contracts'
-import { defineTour } from '../support/tour'
+import { defineTour, scrollToTop } from '../support/tour'
 
 const SELLER_NAME = { 'seller.firstName': 'Erika', 'seller.lastName': 'Brandt' }
 
 const scrollToSection = async (page: Page, title: string) => {
   const section = await openSection(page, title)
-  await section.locator('..').evaluate((card) => card.scrollIntoView())
+  await scrollToTop(section.locator('..'))
 }
 
 defineTour('contractEditor', async ({ openPhone, capture, texts }) => {
@@ -54,9 +54,7 @@ defineTour('contractEditor', async ({ openPhone, capture, texts }) => {
     await scrollToSection(page, sections[section])
     await capture(page, section)
   }
-  await page
-    .getByText(labels.vehicle.nextInspectionMonth)
-    .evaluate((label) => label.scrollIntoView())
+  await scrollToTop(page.getByText(labels.vehicle.nextInspectionMonth))
   await capture(page, 'warning')
 
   await page.context().setOffline(true)

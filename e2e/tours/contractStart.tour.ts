@@ -12,7 +12,7 @@ import {
 } from '../support/contracts'
 import { API_URL, APP_URL } from '../support/environment'
 import { createCompletedContract } from '../support/signing'
-import { defineTour } from '../support/tour'
+import { defineTour, scrollToTop } from '../support/tour'
 
 const pressRow = (page: Page, name: string) => page.getByRole('button', { name }).last().click()
 
@@ -52,12 +52,10 @@ defineTour('tools', async ({ openPhone, capture, texts }) => {
   await capture(page, 'lapsed')
 
   await page.context().setOffline(true)
-  await page.getByText(tools.inProgress).evaluate((heading) => heading.scrollIntoView())
+  await scrollToTop(page.getByText(tools.inProgress))
   await capture(page, 'offline')
 
-  await page
-    .getByRole('heading', { name: tools.finished })
-    .evaluate((heading) => heading.scrollIntoView())
+  await scrollToTop(page.getByRole('heading', { name: tools.finished }))
   await capture(page, 'finished')
 })
 

@@ -15,16 +15,12 @@ import { postVehicle } from '../support/garage'
 import { captureSharedFile, fetchDocument, savePdfPages, waitForPdf } from '../support/pdf'
 import { postServiceEntry } from '../support/serviceBook'
 import { createCompletedContract, drawSignature, signAsBoth, signOnPad } from '../support/signing'
-import { defineTour } from '../support/tour'
+import { defineTour, scrollToTop } from '../support/tour'
 
 const VIN = 'WVWZZZ1KZAW123456'
 
 const scrollToText = (page: Page, text: string) =>
-  page
-    .getByText(text)
-    .filter({ visible: true })
-    .last()
-    .evaluate((element) => element.scrollIntoView())
+  scrollToTop(page.getByText(text).filter({ visible: true }).last())
 
 defineTour('signing', async ({ openPhone, capture, texts, outputDirectory }) => {
   const { review, pad, summary, nextSteps, record } = texts.signing

@@ -26,7 +26,7 @@ export default {
     payment: 'Preis und Zahlung',
     condition: 'Mängel und Unfälle',
     agreements: 'Vereinbarungen',
-    handover: 'Übergabe\u00adprotokoll',
+    handover: 'Übergabeprotokoll',
   },
   labels: {
     seller: {

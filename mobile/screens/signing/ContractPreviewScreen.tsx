@@ -5,6 +5,7 @@ import AppText from '@/components/AppText'
 import ButtonRow from '@/components/ButtonRow'
 import PdfPreview from '@/components/PdfPreview'
 import Screen from '@/components/Screen'
+import { MAX_BAR_FONT_SCALE } from '@/config/theme'
 import { useAction } from '@/hooks/useAction'
 import { useFileUri } from '@/hooks/useFileUri'
 import type { SigningParamList } from '@/navigation/signingScreens'
@@ -87,7 +88,7 @@ const ContractPreviewScreen = ({ route: { params } }: ScreenProps<'ContractPrevi
       isScrollable={false}
       toolbar={
         'notice' in params && (
-          <AppText variant="caption" isSecondary maxFontSizeMultiplier={1.4}>
+          <AppText variant="caption" isSecondary maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {t(`signing.preview.instructions.${params.notice}`)}
           </AppText>
         )

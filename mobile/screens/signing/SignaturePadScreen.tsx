@@ -6,6 +6,7 @@ import AppText from '@/components/AppText'
 import Banner from '@/components/Banner'
 import ButtonRow from '@/components/ButtonRow'
 import Screen from '@/components/Screen'
+import { MAX_BAR_FONT_SCALE } from '@/config/theme'
 import { useAction } from '@/hooks/useAction'
 import { useLiveContract } from '@/hooks/useLiveContract'
 import type { ScreenProps } from '@/navigation/types'
@@ -71,7 +72,7 @@ const SignaturePadScreen = ({ navigation, route }: ScreenProps<'SignaturePad'>) 
       banner={null}
       footer={
         <>
-          <AppText variant="caption" isSecondary maxFontSizeMultiplier={1.4}>
+          <AppText variant="caption" isSecondary maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {t(`signing.pad.consent.${stage}`)}
           </AppText>
           <ButtonRow

@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native'
 import AppText from '@/components/AppText'
 import Icon from '@/components/Icon'
 import type { IconName } from '@/components/Icon'
-import { layout } from '@/config/theme'
+import { layout, MAX_BAR_FONT_SCALE } from '@/config/theme'
 import type { Tone } from '@/config/theme'
 import { createThemedStyles, useColors } from '@/hooks/useTheme'
 
@@ -48,10 +48,19 @@ const PartyStatus = ({
         {isOnline && <View style={styles.onlineDot} />}
       </View>
       <View style={styles.texts}>
-        <AppText variant="captionStrong" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+        <AppText
+          variant="captionStrong"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {title}
         </AppText>
-        <AppText variant="caption" isSecondary numberOfLines={1} maxFontSizeMultiplier={1.4}>
+        <AppText
+          variant="caption"
+          isSecondary
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {status}
         </AppText>
       </View>
