@@ -77,6 +77,9 @@ defineTour('transferStates', async ({ openPhone, capture, texts: { common, trans
   await page.goto(buyerLink)
   await page.getByText(transfers.send.chooseVehicle).waitFor()
   await capture(page, 'choose-vehicle')
+  await pressButton(page, /^Familiengolf/)
+  await pressButton(page, transfers.send.sendToBuyer)
+  await capture(page, 'choice-required')
 
   await page.goto(APP_URL)
   await pressButton(page, new RegExp(transfers.receive.title))

@@ -45,6 +45,14 @@ describe('service book', () => {
   )
 })
 
+test('the vehicle screen leads directly to a new entry', async () => {
+  await openServiceScreen('VehicleDetail', { vehicleId: GOLF.id })
+
+  await pressButton(/Add entry/)
+
+  expect(await screen.findByRole('heading', { name: 'New entry' })).toBeOnTheScreen()
+})
+
 describe('service entry', () => {
   const openEntry = (overrides) => {
     const entry = createEntry(overrides)

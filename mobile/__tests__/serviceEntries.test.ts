@@ -8,7 +8,7 @@ import { addAttachment } from '@/stores/attachments'
 import { refreshServiceBook, serviceEntries } from '@/stores/serviceEntries'
 import { vehicles } from '@/stores/vehicles'
 import { useQueuedWrites } from '@/stores/writeQueue'
-import { suggestWorkshops } from '@/utils/serviceEntries'
+import { getEntryTitle, suggestWorkshops } from '@/utils/serviceEntries'
 
 test.each(['de', 'en'])('123,450 cents survive an unchanged form in %s', async (locale) => {
   await i18n.changeLanguage(locale)
@@ -16,6 +16,14 @@ test.each(['de', 'en'])('123,450 cents survive an unchanged form in %s', async (
   const input = buildServiceEntryInput(createEntry({ costCents: 123_450 }))
 
   expect(serviceEntrySchema.parse(input)).toMatchObject({ costCents: 123_450, mileageKm: 80_000 })
+})
+
+test.each([
+  ['Brakes\nDiscs and pads', 'Brakes'],
+  [`${'x'.repeat(55)} windscreen`, `${'x'.repeat(55)}…`],
+  ['x'.repeat(61), `${'x'.repeat(60)}…`],
+])('the description %j has the title %j', (description, expectedTitle) => {
+  expect(getEntryTitle({ description })).toBe(expectedTitle)
 })
 
 test('workshop suggestions match the typed text, most recent first and once each', () => {

@@ -1,5 +1,5 @@
 /** The first line of a note or description serves as its title. */
-import { ellipsizeText } from '@/utils/text'
+import { truncateText } from '@/utils/text'
 
 const MAX_TITLE_LENGTH = 60
 
@@ -8,6 +8,9 @@ export const splitTitle = (text: string): { title: string; details: string } => 
   return { title: firstLine.trim(), details: text.slice(firstLine.length).trim() }
 }
 
-/** The title, shortened for lists, dialogs and notifications. */
-export const getShortTitle = (text: string): string =>
-  ellipsizeText(splitTitle(text).title, MAX_TITLE_LENGTH)
+/** The title, shortened to whole words for lists, dialogs and notifications. */
+export const getShortTitle = (text: string): string => {
+  const { title } = splitTitle(text)
+  const truncatedTitle = truncateText(title, MAX_TITLE_LENGTH)
+  return truncatedTitle === title ? title : `${truncatedTitle.replace(/\s+\S*$/, '')}…`
+}

@@ -1,8 +1,9 @@
 export default {
   title: 'Serviceheft',
   addEntry: 'Eintrag',
+  addAnotherEntry: 'Eintrag hinzufügen',
   addFirstEntry: 'Ersten Eintrag anlegen',
-  addFirstEntryHint: 'Zahlt sich beim Verkauf aus',
+  addFirstEntryHint: 'Lohnt sich beim Verkauf',
   emptyTitle: 'Noch keine Einträge',
   emptyMessage: 'Halte Wartung und Reparaturen mit Belegen fest. Das zahlt sich beim Verkauf aus.',
   openBook: 'Serviceheft öffnen',
@@ -58,7 +59,7 @@ export default {
     cancel: 'Korrigieren',
   },
   contents: {
-    entryDetails: 'Mit Kilometerstand und Werkstatt',
+    entryDetails: 'Mit km-Stand und Werkstatt',
     costsAndReceipts: 'Kosten und Belege',
     excluded: 'Nicht enthalten',
     noReceipts: 'Keine Belege erfasst',

@@ -3,6 +3,7 @@ import type de from '@/lang/de/serviceBook'
 export default {
   title: 'Service book',
   addEntry: 'Entry',
+  addAnotherEntry: 'Add entry',
   addFirstEntry: 'Add the first entry',
   addFirstEntryHint: 'It pays off when you sell',
   emptyTitle: 'No entries yet',

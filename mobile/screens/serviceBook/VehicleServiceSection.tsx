@@ -28,6 +28,7 @@ const VehicleServiceSection = ({ vehicleId }: VehicleServiceSectionProps) => {
   const { addEntry, sendHistory } = useServiceBookActions(vehicleId)
   useRefresh(serviceEntries.refresh)
   const hasEntries = entries.length > 0
+  const isEmpty = hasLoaded && !hasEntries
   const premiumPill = isPremium ? undefined : (
     <Pill tone="accent" label={t('serviceBook.premium')} />
   )
@@ -39,7 +40,7 @@ const VehicleServiceSection = ({ vehicleId }: VehicleServiceSectionProps) => {
         {entries.slice(0, LATEST_ENTRY_COUNT).map((entry) => (
           <ServiceEntryRow key={entry.id} entry={entry} />
         ))}
-        {hasEntries || !hasLoaded ? (
+        {!isEmpty && (
           <ListRow
             icon="book-cog-outline"
             tone="neutral"
@@ -49,15 +50,15 @@ const VehicleServiceSection = ({ vehicleId }: VehicleServiceSectionProps) => {
             }
             onPress={() => navigation.navigate('ServiceBook', { vehicleId })}
           />
-        ) : (
-          <PillRow
-            icon="book-plus-outline"
-            title={t('serviceBook.addFirstEntry')}
-            subtitle={t('serviceBook.addFirstEntryHint')}
-            pill={premiumPill}
-            onPress={addEntry}
-          />
         )}
+        <PillRow
+          icon="book-plus-outline"
+          tone={isEmpty ? 'accent' : 'neutral'}
+          title={t(isEmpty ? 'serviceBook.addFirstEntry' : 'serviceBook.addAnotherEntry')}
+          subtitle={isEmpty ? t('serviceBook.addFirstEntryHint') : undefined}
+          pill={premiumPill}
+          onPress={addEntry}
+        />
         {hasEntries && (
           <PillRow
             icon="book-arrow-right-outline"

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller'
 
 import AppText from '@/components/AppText'
@@ -54,6 +55,7 @@ const SendHistoryForm = ({
   const { t } = useTranslation()
   const navigation = useNavigation()
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null)
+  const choiceOffsetY = useRef(0)
   const entries = useServiceEntries(vehicle.id)
   const hasLoaded = serviceEntries.cache.useHasLoaded()
   const openTransfers = useOpenTransfers('outgoing').filter(
@@ -71,7 +73,11 @@ const SendHistoryForm = ({
   const showErrors = (nextErrors: typeof errors): void => {
     playHaptic('error')
     setErrors(nextErrors)
-    scrollRef.current?.scrollToEnd()
+    if (nextErrors.choice) {
+      scrollRef.current?.scrollTo({ y: choiceOffsetY.current })
+    } else {
+      scrollRef.current?.scrollToEnd()
+    }
   }
 
   const selectMethod = (isBuyerCode: boolean): void => {
@@ -140,37 +146,43 @@ const SendHistoryForm = ({
       <AppText variant="caption" isSecondary>
         {t('transfers.send.contentsHint')}
       </AppText>
-      <Card>
-        <CostsChoice
-          value={includeCosts}
-          error={includeCosts === null ? errors.choice : undefined}
-          onSelect={setIncludeCosts}
-        />
-        {!contractId && (
-          <ChoiceGroup
-            label={t('transfers.send.method')}
-            hint={t(`transfers.send.${usesBuyerCode ? 'buyerCodeHint' : 'ownCodeHint'}`)}
-            choices={[
-              { value: false, label: t('transfers.send.ownCode') },
-              { value: true, label: t('transfers.send.buyerCode') },
-            ]}
-            value={usesBuyerCode}
-            onSelect={selectMethod}
+      <View
+        onLayout={({ nativeEvent }) => {
+          choiceOffsetY.current = nativeEvent.layout.y
+        }}
+      >
+        <Card>
+          <CostsChoice
+            value={includeCosts}
+            error={includeCosts === null ? errors.choice : undefined}
+            onSelect={setIncludeCosts}
           />
-        )}
-        {usesBuyerCode && (
-          <CodeEntry
-            kind="request"
-            label={t('transfers.send.buyerCode')}
-            code={buyerCode}
-            error={errors.code}
-            onChange={(code) => {
-              setBuyerCode(code)
-              setErrors({})
-            }}
-          />
-        )}
-      </Card>
+          {!contractId && (
+            <ChoiceGroup
+              label={t('transfers.send.method')}
+              hint={t(`transfers.send.${usesBuyerCode ? 'buyerCodeHint' : 'ownCodeHint'}`)}
+              choices={[
+                { value: false, label: t('transfers.send.ownCode') },
+                { value: true, label: t('transfers.send.buyerCode') },
+              ]}
+              value={usesBuyerCode}
+              onSelect={selectMethod}
+            />
+          )}
+          {usesBuyerCode && (
+            <CodeEntry
+              kind="request"
+              label={t('transfers.send.buyerCode')}
+              code={buyerCode}
+              error={errors.code}
+              onChange={(code) => {
+                setBuyerCode(code)
+                setErrors({})
+              }}
+            />
+          )}
+        </Card>
+      </View>
     </Screen>
   )
 }
