@@ -5,11 +5,15 @@ import { defineTour } from '../support/tour'
 const DEFECT = { status: 'defect' }
 const NOTICE = { status: 'notice' }
 const UNCHECKED = { status: 'unchecked' }
+const LONG_DEFECT = {
+  status: 'defect',
+  note: 'Heller Schleim am Deckel und am Peilstab. Laut Verkäufer nur Kurzstrecke, aber das Kühlmittel steht unter Minimum.\nWerkstatt soll die Zylinderkopfdichtung prüfen.',
+}
 const COMPARED_CARS = [
   ['Ford', 'Focus', 9_750, 188_000, { mileageHistory: DEFECT, clutch: DEFECT, glass: NOTICE }],
   ['Toyota', 'Corolla', 19_400, 61_200, { rims: NOTICE, roof: { status: 'notApplicable' } }],
   ['Seat', 'Leon', 12_990, 104_800, { glass: DEFECT, underseal: UNCHECKED, exhaust: UNCHECKED }],
-  ['Mercedes-Benz', 'C 220 d T-Modell Avantgarde', 124_500, 142_900, { oilCap: DEFECT }],
+  ['Mercedes-Benz', 'C 220 d T-Modell Avantgarde', 124_500, 142_900, { oilCap: LONG_DEFECT }],
   ['VW', 'Golf', null, null, { seats: NOTICE, odor: NOTICE, keys: UNCHECKED }],
 ] as const
 
@@ -44,6 +48,9 @@ defineTour('checkComparison', async ({ openPhone, capture, texts: { checks, comm
   await capture(page, 'five-cars-categories')
   await page.getByRole('button', { name: 'VW Golf' }).scrollIntoViewIfNeeded()
   await capture(page, 'five-cars-summaries')
+  await page.getByRole('button', { name: 'Mercedes' }).click()
+  await capture(page, 'result-long-content')
+  await pressButton(page, common.back)
 
   await pressButton(page, common.back)
   for (const name of ['Seat', 'Mercedes', 'VW']) {

@@ -126,6 +126,15 @@ describe('stepper', () => {
     expect(await screen.findByText(/Remove one photo/)).toBeOnTheScreen()
   })
 
+  test('the previous item keeps its rating', async () => {
+    await openCheckScreen('CheckStep')
+    await selectChoice('OK')
+
+    await pressButton('Back to the previous item')
+
+    expect(screen.getByRole('radio', { name: 'OK' })).toBeChecked()
+  })
+
   test('a rating can be cleared', async () => {
     await openCheckScreen('CheckStep')
     await selectChoice('Defect')

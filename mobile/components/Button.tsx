@@ -10,6 +10,8 @@ import { useColors } from '@/hooks/useTheme'
 
 export interface ButtonProps {
   label: string
+  /** For screen readers, where `label` alone is ambiguous. */
+  accessibilityLabel?: string
   onPress: () => void
   variant?: 'primary' | 'outline' | 'text' | 'destructive' | 'destructiveText'
   icon?: IconName
@@ -28,6 +30,7 @@ const getVariantColors = (colors: Colors) => ({
 
 const Button = ({
   label,
+  accessibilityLabel = label,
   onPress,
   variant = 'primary',
   icon,
@@ -40,7 +43,7 @@ const Button = ({
   return (
     <Pressable
       role="button"
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}

@@ -1,7 +1,5 @@
-import { useEffect } from 'react'
-import { AccessibilityInfo, Platform } from 'react-native'
-
 import AppText from '@/components/AppText'
+import { useAnnouncement } from '@/hooks/useAnnouncement'
 
 interface FieldMessageProps {
   error?: string
@@ -10,12 +8,7 @@ interface FieldMessageProps {
 
 /** The line under a field: its error, or else its hint. */
 const FieldMessage = ({ error, hint }: FieldMessageProps) => {
-  useEffect(() => {
-    // iOS has no live regions.
-    if (error && Platform.OS === 'ios') {
-      AccessibilityInfo.announceForAccessibilityWithOptions(error, { queue: true })
-    }
-  }, [error])
+  useAnnouncement(error)
 
   if (error) {
     return (

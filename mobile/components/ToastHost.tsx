@@ -1,5 +1,4 @@
-import { useEffect } from 'react'
-import { AccessibilityInfo, View } from 'react-native'
+import { View } from 'react-native'
 import { useKeyboardState } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast from 'react-native-toast-message'
@@ -19,12 +18,6 @@ interface ToastMessageProps {
 const ToastMessage = ({ message, isError }: ToastMessageProps) => {
   const styles = useStyles()
   const { onToast } = useColors()
-
-  useEffect(() => {
-    if (message) {
-      AccessibilityInfo.announceForAccessibility(message)
-    }
-  }, [message])
 
   if (!message) {
     return null

@@ -102,6 +102,7 @@ export default {
   },
   step: {
     progressLabel: 'Fortschritt',
+    previous: 'Zurück zum vorigen Punkt',
     answer: 'Bewertung',
     criticalItem: 'Kritischer Punkt',
     clearAnswer: 'Bewertung zurücksetzen',

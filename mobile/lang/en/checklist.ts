@@ -2,12 +2,12 @@ import type de from '@/lang/de/checklist'
 
 export default {
   registrationPart1: {
-    title: 'Registration certificate part I',
+    title: 'Registration certificate part\u00a0I',
     question: 'Is the original registration certificate part I here?',
     hint: 'Ask for the “Zulassungsbescheinigung Teil I” itself, not a copy or a photo. Make, model and plate must match the car.',
   },
   registrationPart2: {
-    title: 'Registration certificate part II',
+    title: 'Registration certificate part\u00a0II',
     question: 'Is the original registration certificate part II here?',
     hint: 'You cannot re-register the car without the “Zulassungsbescheinigung Teil II”. If a bank holds it, the car is usually still on finance.',
   },
@@ -22,7 +22,7 @@ export default {
     hint: 'Compare all 17 characters with field E. It is stamped into the body, often in the engine bay, and usually shown at the base of the windscreen.',
   },
   certificateNumber: {
-    title: 'Number of part II',
+    title: 'Number of part\u00a0II',
     question: 'Do part I and part II belong together?',
     hint: 'Field 16 of part I holds the number of part II. If it differs, one of the papers may be outdated or false.',
   },

@@ -103,6 +103,7 @@ export default {
   },
   step: {
     progressLabel: 'Progress',
+    previous: 'Back to the previous item',
     answer: 'Rating',
     criticalItem: 'Critical item',
     clearAnswer: 'Clear rating',
@@ -145,7 +146,7 @@ export default {
     },
     clear: {
       title: 'No defects found',
-      advice: 'Only a workshop or test centre can find hidden damage.',
+      advice: 'Only a workshop or inspection centre can find hidden damage.',
     },
   },
   result: {

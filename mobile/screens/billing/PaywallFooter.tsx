@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import AppText from '@/components/AppText'
 import Banner from '@/components/Banner'
 import Button from '@/components/Button'
+import { useAnnouncement } from '@/hooks/useAnnouncement'
 import { formatBillingPeriod } from '@/screens/billing/formatPrice'
 import type { Paywall } from '@/screens/billing/usePaywall'
 import { useIsOnline } from '@/stores/connectivity'
@@ -41,6 +42,7 @@ const PaywallFooter = ({ paywall }: PaywallFooterProps) => {
   }
 
   const unavailableReason = getUnavailableReason()
+  useAnnouncement(notice?.message ?? unavailableReason?.message)
   if (unavailableReason) {
     return (
       <>

@@ -68,6 +68,7 @@ const CheckStepScreen = ({ navigation, route }: ScreenProps<'CheckStep'>) => {
         <ButtonRow
           secondary={{
             label: t('common.back'),
+            accessibilityLabel: t('checks.step.previous'),
             isDisabled: !previousStep,
             onPress: () => previousStep && showStep(previousStep),
           }}

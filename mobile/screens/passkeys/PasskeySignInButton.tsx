@@ -5,6 +5,7 @@ import Banner from '@/components/Banner'
 import Button from '@/components/Button'
 import { getDevice } from '@/device/registry'
 import { useAction } from '@/hooks/useAction'
+import { useAnnouncement } from '@/hooks/useAnnouncement'
 import { signInWithPasskey } from '@/stores/passkeys'
 
 const PasskeySignInButton = () => {
@@ -20,6 +21,7 @@ const PasskeySignInButton = () => {
       setErrorMessage(t('passkeys.signInFailed'))
     }
   }, setErrorMessage)
+  useAnnouncement(errorMessage)
 
   if (!getDevice().passkeys.isSupported()) {
     return null
