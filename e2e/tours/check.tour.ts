@@ -38,6 +38,7 @@ defineTour('check', async ({ openPhone, capture, texts, outputDirectory }) => {
   await pressButton(page, checks.preparation.start)
   await capture(page, 'step')
   await pressButton(page, checks.overview.title)
+  await capture(page, 'overview-unchecked')
   await selectChoice(page, checks.overview.filters.findings)
   await capture(page, 'overview-no-findings')
   await page.getByRole('button', { name: common.back }).first().click()

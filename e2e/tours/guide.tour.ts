@@ -20,7 +20,7 @@ defineTour('guide', async ({ openPhone, capture, texts, locale }) => {
   await capture(page, 'article')
   await scrollToTop(page.getByText('1', { exact: true }))
   await capture(page, 'article-steps')
-  await page.getByText(texts.guide.related).scrollIntoViewIfNeeded()
+  await scrollToTop(page.getByText(texts.guide.related))
   await capture(page, 'article-end')
   await openArticle('registration-certificate')
   await capture(page, 'article-table')

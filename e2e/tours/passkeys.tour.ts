@@ -1,4 +1,4 @@
-import { pressButton, setApiReachable } from '../support/actions'
+import { pressButton } from '../support/actions'
 import { addVirtualAuthenticator, openPasskeys, signOutFromPasskeys } from '../support/passkeys'
 import { defineTour } from '../support/tour'
 
@@ -6,12 +6,12 @@ defineTour('passkeys', async ({ openPhone, capture, texts }) => {
   const { passkeys } = texts
   const { page } = await openPhone({ tier: 'free' })
   await addVirtualAuthenticator(page)
-  await setApiReachable(page, false)
+  await page.route('**/passkeys*', (route) => route.abort())
   await openPasskeys(page, texts)
   await page.getByRole('button', { name: texts.common.retry }).waitFor()
   await capture(page, 'error')
 
-  await setApiReachable(page, true)
+  await page.unrouteAll()
   await pressButton(page, texts.common.retry)
   await page.getByRole('heading', { name: passkeys.emptyTitle }).waitFor()
   await capture(page, 'empty')

@@ -8,6 +8,7 @@ import { STATUS_APPEARANCE } from '@/screens/check/checkAppearance'
 import { abridgeNote } from '@/utils/checkDetails'
 import type { CheckStep } from '@/utils/checks'
 import { joinDetails } from '@/utils/format'
+import { insertSoftHyphens } from '@/utils/hyphenation'
 
 const MAX_NOTE_PREVIEW_LENGTH = 80
 
@@ -30,7 +31,7 @@ const StepRow = ({ step, onPress }: StepRowProps) => {
   return (
     <View>
       <ListRow
-        title={t(`checks.items.${key}.title`)}
+        title={insertSoftHyphens(t(`checks.items.${key}.title`))}
         subtitle={onPress ? preview : (note ?? undefined)}
         trailing={
           <Pill label={t(`checks.statuses.${status}`)} tone={STATUS_APPEARANCE[status].tone} />

@@ -81,6 +81,9 @@ const createRules = (colors: Colors, tone: Tone): RenderRules => ({
   td: renderCell,
 })
 
+/** Keeps "§" on the line of its number. */
+const joinSectionSigns = (markdown: string): string => markdown.replaceAll('§ ', '§\u00a0')
+
 interface ArticleBodyProps {
   markdown: string
   tone: Tone
@@ -93,7 +96,7 @@ const ArticleBody = ({ markdown, tone }: ArticleBodyProps) => {
     [colors, tone],
   )
 
-  return <Markdown {...markdownProps}>{markdown}</Markdown>
+  return <Markdown {...markdownProps}>{joinSectionSigns(markdown)}</Markdown>
 }
 
 const styles = StyleSheet.create({

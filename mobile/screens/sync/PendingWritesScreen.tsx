@@ -6,8 +6,8 @@ import ButtonRow from '@/components/ButtonRow'
 import Card from '@/components/Card'
 import EmptyState from '@/components/EmptyState'
 import ListRow from '@/components/ListRow'
-import Pill from '@/components/Pill'
 import Screen from '@/components/Screen'
+import SectionHeading from '@/components/SectionHeading'
 import type { ScreenProps } from '@/navigation/types'
 import { requestConfirmation } from '@/stores/dialog'
 import type { QueuedWrite } from '@/stores/queuedWrite'
@@ -47,6 +47,7 @@ const PendingWritesScreen = ({ navigation }: ScreenProps<'PendingWrites'>) => {
       ) : (
         <AppText isSecondary>{t('common.sync.explanation')}</AppText>
       )}
+      {refusedWrites.length > 0 && <SectionHeading title={t('common.sync.notSaved')} />}
       {refusedWrites.map((write) => (
         <Card key={write.id}>
           <AppText variant="bodyStrong">{describeWrite(write)}</AppText>
@@ -62,15 +63,14 @@ const PendingWritesScreen = ({ navigation }: ScreenProps<'PendingWrites'>) => {
         </Card>
       ))}
       {waitingDescriptions.length > 0 && (
-        <Card isDivided>
-          {waitingDescriptions.map((description) => (
-            <ListRow
-              key={description}
-              title={description}
-              trailing={<Pill tone="notice" label={t('common.sync.pending')} />}
-            />
-          ))}
-        </Card>
+        <>
+          <SectionHeading title={t('common.sync.pending')} />
+          <Card isDivided>
+            {waitingDescriptions.map((description) => (
+              <ListRow key={description} title={description} />
+            ))}
+          </Card>
+        </>
       )}
     </Screen>
   )
