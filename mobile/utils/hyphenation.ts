@@ -2,12 +2,14 @@ const SOFT_HYPHEN = '\u00ad'
 
 /** The last parts of the long German compounds in the app's texts and the guide. */
 const COMPOUND_ENDINGS = [
+  'anzeige',
   'bedingung',
   'beratung',
   'bescheinigung',
   'erklärung',
   'geräusch',
   'herstellen',
+  'hundert',
   'kennzeichen',
   'nummer',
   'protokoll',

@@ -187,7 +187,7 @@ export default {
     amend: {
       label: 'Vertrag ändern',
       summary: 'Beide unterschreiben danach neu',
-      question: 'Vertrag noch einmal ändern?',
+      question: 'Vertrag nachträglich ändern?',
       consequence:
         'Beide Unterschriften werden zurückgesetzt. Die unterschriebene Fassung bleibt erhalten und gilt, bis ihr beide neu unterschreibt.',
     },

@@ -22,7 +22,7 @@ interface SignatureCanvasProps {
 
 // The guide is anchored at the top like the strokes, so that a notice does not move them apart.
 const GUIDE_OFFSET_RATIO = 0.24
-const GUIDE_HEIGHT = 96
+const GUIDE_HEIGHT = 104
 // The texts lie under the strokes, so they must leave room for them.
 const MAX_FONT_SCALE = 1.2
 
