@@ -39,7 +39,7 @@ const STYLES = `
   .clause { margin: 6pt 0 5pt; text-align: justify; }
   .numbered { position: relative; padding-left: 20pt; }
   .numbered span { position: absolute; left: 0; }
-  .closing { padding-top: 14pt; }
+  .closing { padding-top: 14pt; break-before: avoid; page-break-before: avoid; }
   .signature { height: 64pt; border-bottom: 0.75pt solid ${PDF_COLORS.text}; margin-bottom: 3pt; }
   .signature svg { display: block; width: 100%; height: 62pt; }
   .hash { margin-top: 14pt; }
@@ -59,6 +59,20 @@ const COMPACT_STYLES = `
   .hash { margin: 8pt 0 0; }
 `
 
+// A longer note lets its section break across pages, since moving it would leave a large gap.
+const MAX_UNBROKEN_LINE_COUNT = 10
+const CHARACTERS_PER_LINE = 100
+// A large amount in words is one word that is wider than its column.
+const THOUSANDS_PATTERN = /([a-zäöüß]{10}tausend)(?=[a-zäöüß]{10})/g
+
+const estimateLineCount = (text: string): number =>
+  text.split('\n').length + text.length / CHARACTERS_PER_LINE
+
+const getBreakClass = (blocks: Block[]): string =>
+  blocks.some(({ text }) => estimateLineCount(text) > MAX_UNBROKEN_LINE_COUNT)
+    ? ''
+    : 'keep-together'
+
 const renderText = (text: string): Html =>
   text ? renderMultiline(text) : html`<span class="blank"></span>`
 
@@ -68,7 +82,7 @@ const renderBlock = (block: Block, clauses: Block[] = []): Html => {
     case 'row':
       return html`<div class="row keep-together ${stateClass}">
         <div class="label secondary">${block.label}</div>
-        <div class="value">${renderText(block.text)}</div>
+        <div class="value">${renderText(block.text.replace(THOUSANDS_PATTERN, '$1\u00ad'))}</div>
       </div>`
     case 'note':
       return html`<div class="note ${stateClass}">
@@ -93,7 +107,7 @@ const renderParty = ({ heading, name, blocks }: Schemas['ContentParty']): Html =
 
 const renderSection = ({ number, heading, blocks }: Schemas['ContentSection']): Html => {
   const clauses = blocks.filter(({ kind }) => kind === 'clause')
-  return html`<section class="keep-together">
+  return html`<section class="${getBreakClass(blocks)}">
     <h2>§ ${number} ${heading}</h2>
     ${blocks.map((block) => renderBlock(block, clauses))}
   </section>`
@@ -126,9 +140,9 @@ const renderSignature = ({
   </div>`
 
 /** The last section shares the page with the signatures, so that they never stand alone. */
-const renderClosing = (content: ContractContent): Html =>
-  html`<div class="keep-together">
-    ${content.sections.slice(-1).map(renderSection)}
+const renderClosing = (content: ContractContent, lastSection: Schemas['ContentSection']): Html =>
+  html`<div class="${getBreakClass(lastSection.blocks)}">
+    ${renderSection(lastSection)}
     <div class="closing keep-together">
       ${content.soloNote && html`<p>${content.soloNote}</p>`}
       <div class="columns">${content.signatures.map(renderSignature)}</div>
@@ -149,5 +163,6 @@ export const buildContractDocument = (content: ContractContent): PdfContent => (
     </header>
     ${content.isDraft && html`<div class="draft"><b>Entwurf</b> – gilt erst mit den Unterschriften beider Parteien</div>`}
     <div class="columns">${content.parties.map(renderParty)}</div>
-    ${content.sections.slice(0, -1).map(renderSection)} ${renderClosing(content)}`,
+    ${content.sections.slice(0, -1).map(renderSection)}
+    ${content.sections.slice(-1).map((section) => renderClosing(content, section))}`,
 })

@@ -96,7 +96,8 @@ def find_warnings(values: FieldValues, today: date) -> Findings:
     unpaid_cents = get_remaining_cents(values, "handover.receivedAmount") or 0
     if unpaid_cents > 0:
         warning = messages.RECEIVED_BELOW_PRICE.format(
-            amount_de=format_amount(unpaid_cents, "de"), amount_en=format_amount(unpaid_cents, "en")
+            amount_de=format_amount(unpaid_cents, "de").replace(" ", "\N{NO-BREAK SPACE}"),
+            amount_en=format_amount(unpaid_cents, "en"),
         )
         yield "handover.receivedAmount", warning
     contract_km = parse_or_none(parse_mileage, values.get("vehicle.odometerKm"))
