@@ -59,24 +59,26 @@ defineTour('garageStates', async ({ openPhone, capture, texts: { auth, common, g
   const phone = await openPhone({ tier: 'premium' })
   const { page, api } = phone
   await page.getByText(garage.empty.title).waitFor()
+  await setApiReachable(page, false)
+  // Ends the refreshes in flight, which would mark their caches as loaded again.
+  await page.reload()
   await page.evaluate(() =>
     Object.keys(localStorage)
       .filter((key) => key.includes('loadedCaches'))
       .forEach((key) => localStorage.removeItem(key)),
   )
-  // A route handler that never answers keeps the request pending.
-  await page.route(`${API_URL}/**`, () => {})
-  await page.reload()
-  await page.getByRole('progressbar').waitFor()
-  await capture(page, 'loading')
-  await setApiReachable(page, false)
-  await page.unrouteAll()
   await page.reload()
   for (const tab of RECORD_TABS) {
     await openTab(page, common.tabs[tab])
     await page.getByRole('button', { name: common.retry }).waitFor()
     await capture(page, `error-${tab.toLowerCase()}`)
   }
+  // A route handler that never answers keeps the request pending.
+  await page.route(`${API_URL}/**`, () => {})
+  await page.reload()
+  await page.getByRole('progressbar').waitFor()
+  await capture(page, 'loading')
+  await page.unrouteAll()
   await setApiReachable(page, true)
 
   const vehicleId = await postVehicle(phone)

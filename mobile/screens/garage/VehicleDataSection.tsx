@@ -14,7 +14,7 @@ import { formatDate } from '@/utils/format'
 import { showToast } from '@/utils/toast'
 
 // Keeps a VIN on one line.
-const MAX_VALUE_FONT_SCALE = 1.4
+const MAX_FONT_SCALE = 1.5
 
 interface VehicleDataSectionProps {
   vehicle: Vehicle
@@ -49,10 +49,10 @@ const VehicleDataSection = ({ vehicle, onEdit }: VehicleDataSectionProps) => {
           value ? (
             <View key={label} style={styles.row}>
               <View accessible style={styles.texts}>
-                <AppText variant="caption" isSecondary>
+                <AppText variant="caption" isSecondary maxFontSizeMultiplier={MAX_FONT_SCALE}>
                   {label}
                 </AppText>
-                <AppText variant="bodyStrong" maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE}>
+                <AppText variant="bodyStrong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
                   {value}
                 </AppText>
               </View>

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next'
 
 import Card from '@/components/Card'
+import type { IconName } from '@/components/Icon'
 import ListRow from '@/components/ListRow'
+import { useHasLargeText } from '@/hooks/useHasLargeText'
 import type { Vehicle } from '@/services/vehicleService'
 import { joinDetails } from '@/utils/format'
 import type { HistoryCounts } from '@/utils/serviceEntries'
@@ -21,6 +23,9 @@ const HistoryContentsCard = ({
   includeCostsAndReceipts,
 }: HistoryContentsCardProps) => {
   const { t } = useTranslation()
+  const hasLargeText = useHasLargeText()
+  // With large text, the VIN needs the width of the icon.
+  const getIcon = (icon: IconName): IconName | undefined => (hasLargeText ? undefined : icon)
   const receipts =
     counts.receiptCount > 0
       ? t('serviceBook.receiptCount', { count: counts.receiptCount })
@@ -30,12 +35,12 @@ const HistoryContentsCard = ({
   return (
     <Card isDivided>
       <ListRow
-        icon="car-outline"
+        icon={getIcon('car-outline')}
         title={joinDetails(getMakeAndModel(vehicle), vehicle.plate)}
         subtitle={vehicle.vin ?? undefined}
       />
       <ListRow
-        icon="wrench-outline"
+        icon={getIcon('wrench-outline')}
         title={joinDetails(
           t('serviceBook.entryCount', { count: counts.entryCount }),
           counts.photoCount > 0 && t('serviceBook.photoCount', { count: counts.photoCount }),
@@ -43,7 +48,7 @@ const HistoryContentsCard = ({
         subtitle={t('serviceBook.contents.entryDetails')}
       />
       <ListRow
-        icon={isExcluded ? 'eye-off-outline' : 'receipt-text-outline'}
+        icon={getIcon(isExcluded ? 'eye-off-outline' : 'receipt-text-outline')}
         tone={includeCostsAndReceipts ? 'accent' : 'neutral'}
         title={t('serviceBook.contents.costsAndReceipts')}
         subtitle={
