@@ -28,7 +28,7 @@ export const listCheckDetails = (check: Check, locale: Locale = getLocale()): Ch
   const t = i18n.getFixedT(locale)
   const { askingPriceCents, mileageKm, firstRegistrationMonth } = check
   const details = [
-    ['date', formatDate(check.date, 'numeric', locale)],
+    ['date', formatDate(check.date, 'medium', locale)],
     ['location', check.location],
     ['askingPrice', askingPriceCents !== null && formatShortAmount(askingPriceCents, locale)],
     ['mileage', mileageKm !== null && formatDistance(mileageKm, locale)],

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 
 import BottomSheet from '@/components/BottomSheet'
 import SectionHeading from '@/components/SectionHeading'
-import ReviewBlock from '@/screens/signing/ReviewBlock'
+import ReviewBlock, { HIGHLIGHT_OUTSET } from '@/screens/signing/ReviewBlock'
 import type { ContractContent } from '@/services/contractTypes'
 import { listBlocks } from '@/utils/contentChanges'
 import type { ContentChanges } from '@/utils/contentChanges'
@@ -21,13 +22,15 @@ const ChangesSheet = ({ content, changes, onDismiss }: ChangesSheetProps) => {
 
   return (
     <BottomSheet title={t('signing.review.changes')} onDismiss={onDismiss}>
-      {changedBlocks.map((block) => (
-        <ReviewBlock
-          key={block.key}
-          block={block}
-          previousText={previousTextByKey.get(block.key)}
-        />
-      ))}
+      <View style={styles.changedBlocks}>
+        {changedBlocks.map((block) => (
+          <ReviewBlock
+            key={block.key}
+            block={block}
+            previousText={previousTextByKey.get(block.key)}
+          />
+        ))}
+      </View>
       {removedBlocks.length > 0 && <SectionHeading title={t('signing.review.removed')} />}
       {removedBlocks.map((block) => (
         <ReviewBlock key={block.key} block={block} />
@@ -35,5 +38,9 @@ const ChangesSheet = ({ content, changes, onDismiss }: ChangesSheetProps) => {
     </BottomSheet>
   )
 }
+
+const styles = StyleSheet.create({
+  changedBlocks: { gap: 12, paddingHorizontal: HIGHLIGHT_OUTSET },
+})
 
 export default ChangesSheet

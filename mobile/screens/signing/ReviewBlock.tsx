@@ -7,6 +7,9 @@ import { createThemedStyles } from '@/hooks/useTheme'
 import type { Schemas } from '@/services/apiTypes'
 import { joinDetails } from '@/utils/format'
 
+/** How far a changed block's fill reaches past its text, which stays aligned with the others. */
+export const HIGHLIGHT_OUTSET = 8
+
 interface ReviewBlockProps {
   block: Schemas['ContentBlock']
   /** Undefined if the block is unchanged since the last review, null if it is new. */
@@ -57,8 +60,8 @@ const ReviewBlock = ({ block, previousText, summary }: ReviewBlockProps) => {
 const useStyles = createThemedStyles((colors) => ({
   block: { gap: 2 },
   changed: {
-    marginHorizontal: -8,
-    padding: 8,
+    marginHorizontal: -HIGHLIGHT_OUTSET,
+    padding: HIGHLIGHT_OUTSET,
     borderRadius: layout.radius,
     backgroundColor: colors.tones.notice.fill,
   },

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next'
 
 import Banner from '@/components/Banner'
 import Button from '@/components/Button'
+import { useIsNarrow } from '@/hooks/useIsNarrow'
 import type { Contract, ContractFieldKey, ContractRole } from '@/services/contractTypes'
 import {
   findMissingOwnField,
@@ -45,6 +46,7 @@ interface ReviewFooterProps extends ReviewNoticeProps {
 
 const ReviewFooter = ({ onCompleteField, onSign, ...noticeProps }: ReviewFooterProps) => {
   const { t } = useTranslation()
+  const isNarrow = useIsNarrow()
   const missingFieldKey = findMissingOwnField(noticeProps.contract)
   const role = findNextSignerRole(noticeProps.contract)
 
@@ -63,7 +65,7 @@ const ReviewFooter = ({ onCompleteField, onSign, ...noticeProps }: ReviewFooterP
     <>
       <ReviewNotice {...noticeProps} />
       <Button
-        icon="draw-pen"
+        icon={isNarrow ? undefined : 'draw-pen'}
         label={t(`signing.review.signAs.${role}`)}
         onPress={() => onSign(role)}
       />
