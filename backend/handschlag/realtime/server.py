@@ -1,3 +1,4 @@
+import orjson
 import socketio
 from socketio.packet import Packet
 
@@ -8,10 +9,21 @@ from handschlag.realtime.contracts import register_contract_handlers
 MAX_MESSAGE_BYTES = 1024 * 1024
 
 
+class SocketJson:
+    """Encodes with orjson. Its parser would drop a packet with a lone surrogate unacknowledged."""
+
+    loads = staticmethod(Packet.json.loads)
+
+    @staticmethod
+    def dumps(content: object, **_options: object) -> str:
+        return orjson.dumps(content).decode()
+
+
 class JsonPacket(Packet):
     """No event holds bytes, so the library need not search every payload for them."""
 
     uses_binary_events = False
+    json = SocketJson  # type: ignore[assignment]  # The stubs accept only a module.
 
 
 def create_socket_server(manager: socketio.AsyncManager) -> socketio.AsyncServer:

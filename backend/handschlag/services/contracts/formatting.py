@@ -2,6 +2,7 @@
 
 import re
 from datetime import datetime
+from functools import lru_cache
 
 from num2words import num2words
 
@@ -20,6 +21,8 @@ def format_amount(cents: int, locale: Locale) -> str:
     return f"{number.translate(GERMAN_SEPARATORS)} €" if locale == "de" else f"€{number}"
 
 
+# num2words needs longer than the evaluation of a whole contract, and prices repeat.
+@lru_cache(maxsize=4096)
 def spell_quantity(count: int, unit: str, locale: Locale) -> str:
     words: str = num2words(count, lang=locale)
     if locale == "de":
