@@ -165,3 +165,19 @@ test('a notification that launches the app opens its appointment', async ({ open
 
   await expect(phone.page.getByText('Ramp 2')).toBeVisible()
 })
+
+test('a refused edit withdraws its "saved" toast', async ({ openPhone }) => {
+  const phone = await openPhone({ tier: 'free' })
+  const { page } = phone
+  const vehicleId = await postVehicle(phone)
+  await page.reload()
+  await pressButton(page, /VW Golf/)
+  await pressButton(page, 'Edit')
+  await getField(page, 'Model').fill('Golf Variant')
+  await phone.api.delete(`/vehicles/${vehicleId}`)
+
+  await pressButton(page, 'Save')
+
+  await page.getByText('Not saved').last().waitFor()
+  await expect(page.getByText('Vehicle saved')).not.toBeInViewport({ timeout: 1500 })
+})

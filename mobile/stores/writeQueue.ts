@@ -6,6 +6,7 @@ import { reportError } from '@/services/crashReports'
 import { selectSendableWrites } from '@/stores/queuedWrite'
 import type { QueuedWrite } from '@/stores/queuedWrite'
 import { createUserStore } from '@/stores/userStore'
+import { hideToast } from '@/utils/toast'
 
 const INITIAL_RETRY_DELAY_MS = 500
 const MAX_RETRY_DELAY_MS = 30_000
@@ -74,6 +75,8 @@ const recordFailure = async (write: QueuedWrite, error: unknown): Promise<void> 
   reportError(error, 'writeQueue')
   const { errorCode = 'unexpected', fieldErrors = {} } = error instanceof ApiError ? error : {}
   const refusal = { errorCode, fieldErrors, message: getErrorMessage(error) }
+  // The form's "saved" toast would contradict the refusal.
+  hideToast()
   await queueStore.putEntries({ [write.id]: { ...write, refusal } })
 }
 
