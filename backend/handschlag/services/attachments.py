@@ -56,6 +56,12 @@ async def create_attachment(
     return attachment
 
 
+def apply_id_changes(ids: list[UUID], added_ids: list[UUID], removed_ids: list[UUID]) -> list[UUID]:
+    """Keep the order and every ID that is not removed, so that edits from two phones merge."""
+    unique_ids = dict.fromkeys([*ids, *added_ids])
+    return [attachment_id for attachment_id in unique_ids if attachment_id not in removed_ids]
+
+
 async def claim_attachments(
     context: AppContext,
     session: AsyncSession,

@@ -20,7 +20,7 @@ from handschlag.schemas.check import (
     CheckUpdateRequest,
 )
 from handschlag.services.access import require_premium
-from handschlag.services.attachments import claim_attachments
+from handschlag.services.attachments import apply_id_changes, claim_attachments
 from handschlag.services.json_rows import fetch_json_page, list_columns, render_array
 from handschlag.services.pagination import PageRequest
 from handschlag.services.records import get_owned_record, insert_record_once, update_record
@@ -108,8 +108,7 @@ def get_or_add_item(check: UsedCarCheck, key: str, category: CheckCategory) -> C
 
 
 def merge_photo_ids(stored_ids: list[UUID], body: CheckItemUpdateRequest) -> list[UUID]:
-    unique_ids = dict.fromkeys([*stored_ids, *body.added_attachment_ids])
-    photo_ids = [photo_id for photo_id in unique_ids if photo_id not in body.removed_attachment_ids]
+    photo_ids = apply_id_changes(stored_ids, body.added_attachment_ids, body.removed_attachment_ids)
     if len(photo_ids) > MAX_ITEM_PHOTO_COUNT:
         raise InvalidInputError(TOO_MANY_ITEM_PHOTOS.format(max_count=MAX_ITEM_PHOTO_COUNT))
     return photo_ids

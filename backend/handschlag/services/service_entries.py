@@ -17,7 +17,7 @@ from handschlag.schemas.service_entry import (
     ServiceEntryUpdateRequest,
 )
 from handschlag.services.access import require_premium
-from handschlag.services.attachments import claim_attachments
+from handschlag.services.attachments import apply_id_changes, claim_attachments
 from handschlag.services.records import get_owned_record, insert_record_once, update_record
 from handschlag.services.storage import schedule_file_cleanup
 from handschlag.services.vehicles import get_vehicle
@@ -43,12 +43,7 @@ async def get_attachment_ids(session: AsyncSession, entry: ServiceEntry) -> list
 
 def merge_attachment_ids(stored_ids: list[UUID], body: ServiceEntryUpdateRequest) -> list[UUID]:
     base_ids = body.attachment_ids if "attachment_ids" in body.model_fields_set else stored_ids
-    unique_ids = dict.fromkeys([*base_ids, *body.added_attachment_ids])
-    merged_ids = [
-        attachment_id
-        for attachment_id in unique_ids
-        if attachment_id not in body.removed_attachment_ids
-    ]
+    merged_ids = apply_id_changes(base_ids, body.added_attachment_ids, body.removed_attachment_ids)
     if len(merged_ids) > MAX_ATTACHMENT_COUNT:
         raise InvalidInputError(TOO_MANY_ENTRY_ATTACHMENTS.format(max_count=MAX_ATTACHMENT_COUNT))
     return merged_ids
